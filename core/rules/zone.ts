@@ -1,0 +1,32 @@
+import type { ClockTime, IsoDate } from './dates';
+
+export interface WallClock {
+  date: IsoDate;
+  time: ClockTime;
+}
+
+const formats = new Map<string, Intl.DateTimeFormat>();
+
+function formatFor(timeZone: string): Intl.DateTimeFormat {
+  let format = formats.get(timeZone);
+  if (!format) {
+    // Swedish short formats are ISO 8601: "2027-02-01 09:05".
+    format = new Intl.DateTimeFormat('sv-SE', { timeZone, dateStyle: 'short', timeStyle: 'short' });
+    formats.set(timeZone, format);
+  }
+  return format;
+}
+
+/** What a clock in `timeZone` shows. For the server only: phones' zone support is unreliable. */
+export function wallClock(instant: Date | string, timeZone: string): WallClock {
+  const text = formatFor(timeZone).format(new Date(instant));
+  return { date: text.slice(0, 10), time: text.slice(-5) };
+}
+
+export function isTimeZone(name: string): boolean {
+  try {
+    return Boolean(new Intl.DateTimeFormat('en', { timeZone: name }));
+  } catch {
+    return false;
+  }
+}

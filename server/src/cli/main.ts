@@ -1,0 +1,30 @@
+import { program } from 'commander';
+import { OperatorError, Refusal } from '../errors';
+import { readSettings, type Settings } from '../settings';
+
+// Each command is loaded when it is called, so that none pays for the others at start.
+const settings = (): Settings => readSettings(process.env);
+
+program.name('school-hr').description('Check-in, leave, payroll and evaluations for schools');
+
+program
+  .command('serve')
+  .description('serve the API and the web app')
+  .action(async () => (await import('./serve')).serveCommand(settings()));
+
+program
+  .command('init')
+  .description('add an institution and its first Admin')
+  .requiredOption('--name <name>', 'the institution’s name')
+  .requiredOption('--timezone <zone>', 'such as Asia/Kolkata')
+  .requiredOption('--currency <code>', 'such as INR')
+  .requiredOption('--admin-name <name>')
+  .requiredOption('--admin-email <address>')
+  .action(async (options: unknown) => (await import('./init')).initCommand(settings(), options));
+
+try {
+  await program.parseAsync();
+} catch (error) {
+  console.error(error instanceof OperatorError || error instanceof Refusal ? error.message : error);
+  process.exit(1);
+}

@@ -1,0 +1,13 @@
+import { conflict } from '../../errors';
+import type { Feature } from '../../feature';
+import { forgetExpired } from './housekeeping';
+import { endpoints } from './routes';
+
+export { addInstitution, issueSetupLink } from './setup';
+export { beginSignIn } from './signIns';
+
+export const accounts: Feature = {
+  endpoints,
+  dailyJobs: [forgetExpired],
+  constraints: { users_email_key: conflict('That e-mail address is already in use.', 'email') },
+};

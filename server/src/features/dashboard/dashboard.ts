@@ -1,0 +1,28 @@
+import type { Dashboard } from '@school-hr/core/contract/dashboard';
+import { workDay } from '@school-hr/core/rules/calendar';
+import { branchInView, usersInView, type ScopedWork } from '../../access/scope';
+import { sql } from '../../db/sql';
+import { countStandings } from '../attendance';
+import { loadCalendar } from '../calendar';
+import { EMPLOYEES } from '../people';
+
+export async function readDashboard(work: ScopedWork, askedBranchId?: string): Promise<Dashboard> {
+  const only = await branchInView(work, askedBranchId);
+  const calendar = await loadCalendar(work);
+  const branchIds = only ? [only] : [...calendar.termsByBranch.keys()];
+  const days = branchIds.map(branchId => workDay(calendar, { branchId, week: null }, work.today));
+  const isDayOff = days.length > 0 && days.every(day => day.due === 0);
+  const counts = await countStandings(work, askedBranchId);
+  const anyone = await work.db.first(
+    sql`select 1 from ${EMPLOYEES} where ${await usersInView(work)} limit 1`,
+  );
+  return {
+    ...counts,
+    date: work.today,
+    present: counts.present + counts.late,
+    onLeave: counts.on_leave,
+    dayOff: isDayOff ? (days[0]?.name ?? 'Weekly day off') : null,
+    hasBranch: branchIds.length > 0,
+    hasStaff: Boolean(anyone),
+  };
+}

@@ -1,0 +1,15 @@
+import { conflict } from '../../errors';
+import type { Feature } from '../../feature';
+import { applyDueTransfers } from './postings';
+import { endpoints } from './routes';
+
+export { EMPLOYEES, findEmployees, requireEmployee, type Employee } from './employees';
+export { employeeDeleting, employmentChanged, salaryChanged, salaryCorrecting } from './events';
+export { postingsOf } from './postings';
+export { reviseSalaries, salariesOf, type Salary } from './salaries';
+
+export const people: Feature = {
+  endpoints,
+  dailyJobs: [applyDueTransfers],
+  constraints: { employees_code_key: conflict('Another employee has that code.', 'code') },
+};

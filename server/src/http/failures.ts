@@ -1,0 +1,45 @@
+import type { ErrorRequestHandler } from 'express';
+import pg from 'pg';
+import { conflict, Refusal } from '../errors';
+import type { Runtime } from '../runtime';
+
+const UNEXPECTED = new Refusal(500, 'unexpected', 'Something went wrong on the server. Try again.');
+const UNREADABLE = new Refusal(400, 'unreadable', 'A value in the request cannot be read.');
+const CHANGED_MEANWHILE = conflict(
+  'Someone changed this at the same moment. Reload and try again.',
+);
+
+/** By SQLSTATE, or by its two-character class. */
+const BY_SQL_STATE: Record<string, Refusal> = {
+  '22': UNREADABLE,
+  '23503': CHANGED_MEANWHILE,
+  '23505': CHANGED_MEANWHILE,
+  '40': CHANGED_MEANWHILE,
+};
+
+/** Turns whatever a route threw into `{code, message, fields}`. */
+export function answerFailures({ features, log }: Runtime): ErrorRequestHandler {
+  const byConstraint = new Map(
+    features.flatMap(feature => Object.entries(feature.constraints ?? {})),
+  );
+
+  function explain(error: unknown): Refusal | undefined {
+    if (error instanceof pg.DatabaseError) {
+      const { constraint = '', code = '' } = error;
+      return byConstraint.get(constraint) ?? BY_SQL_STATE[code] ?? BY_SQL_STATE[code.slice(0, 2)];
+    }
+    if (error instanceof URIError) {
+      return UNREADABLE;
+    }
+    return error instanceof Refusal ? error : undefined;
+  }
+
+  return (err: unknown, request, response, _next) => {
+    const refusal = explain(err);
+    if (!refusal) {
+      log.error({ err, method: request.method, path: request.path }, 'Request failed');
+    }
+    const { status, code, message, fields } = refusal ?? UNEXPECTED;
+    response.status(status).json({ code, message, fields });
+  };
+}
