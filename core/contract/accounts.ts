@@ -28,7 +28,11 @@ export const profile = z.object({
 });
 export type Profile = z.infer<typeof profile>;
 
-export const tokens = z.object({ accessToken: z.string(), refreshToken: z.string().optional() });
+export const tokens = z.object({
+  accessToken: z.string(),
+  refreshToken: z.string().optional(),
+  authSubject: z.string().nullable(),
+});
 export type Tokens = z.infer<typeof tokens>;
 
 /** The web app asks for the refresh token as an HttpOnly cookie, out of any script's reach. */

@@ -35,3 +35,17 @@ export type RequestOf<R extends Route> = z.input<R['input']>;
 /** The same once checked, with defaults filled in. */
 export type InputOf<R extends Route> = z.output<R['input']>;
 export type ReplyOf<R extends Route> = z.output<R['output']>;
+
+/** Parts an input into the route's path and the fields that are left for the query or the body. */
+export function fillPath(
+  { path: pattern }: Route,
+  input: object,
+): { path: string; fields: Record<string, unknown> } {
+  const fields: Record<string, unknown> = { ...input };
+  const path = pattern.replace(/:(\w+)/g, (_, name: string) => {
+    const value = String(fields[name]);
+    delete fields[name];
+    return encodeURIComponent(value);
+  });
+  return { path, fields };
+}

@@ -16,6 +16,10 @@ export function distanceBetween(a: Point, b: Point): number {
   return Math.round(2 * EARTH_RADIUS_M * Math.asin(Math.min(1, Math.sqrt(haversine))));
 }
 
+export function pointNorthOf({ lat, lng }: Point, metres: number): Point {
+  return { lat: lat + metres / radians(EARTH_RADIUS_M), lng };
+}
+
 /** Why a reading cannot stand as evidence of where someone is, if it cannot. */
 export function readingFault(reading: {
   accuracyM: number;

@@ -30,3 +30,14 @@ export function isTimeZone(name: string): boolean {
     return false;
   }
 }
+
+/** The instant at which a clock in `timeZone` shows that date and time. */
+export function instantOf({ date, time }: WallClock, timeZone: string): Date {
+  const asIfUtc = Date.parse(`${date}T${time}Z`);
+  const offsetAt = (instant: number): number => {
+    const shown = wallClock(new Date(instant), timeZone);
+    return Date.parse(`${shown.date}T${shown.time}Z`) - new Date(instant).setUTCSeconds(0, 0);
+  };
+  // Twice, because the first guess may fall on the other side of a change of the clocks.
+  return new Date(asIfUtc - offsetAt(asIfUtc - offsetAt(asIfUtc)));
+}

@@ -22,6 +22,14 @@ program
   .requiredOption('--admin-email <address>')
   .action(async (options: unknown) => (await import('./init')).initCommand(settings(), options));
 
+program
+  .command('demo')
+  .description('serve a made-up school from a temporary folder')
+  .option('--lan', 'serve HTTPS to phones on the same network')
+  .action(async (options: { lan?: boolean }) =>
+    (await import('./demo')).demoCommand(settings(), options),
+  );
+
 try {
   await program.parseAsync();
 } catch (error) {

@@ -1,5 +1,5 @@
 import { MINUTE_MS, type IsoDate } from '@school-hr/core/rules/dates';
-import { lock, sql } from '../db/sql';
+import { lock, sql, when } from '../db/sql';
 import type { Runtime } from '../runtime';
 import { beginWork, INSTITUTION, transact, type Institution } from '../work/work';
 
@@ -8,7 +8,7 @@ const MAINTENANCE_MS = 10 * MINUTE_MS;
 
 export interface Scheduler {
   /** Runs the daily jobs of each institution whose date has changed since they last ran. */
-  catchUp(): Promise<void>;
+  catchUp(onlyInstitutionId?: string): Promise<void>;
   stop(): Promise<void>;
 }
 
@@ -38,10 +38,10 @@ export function startScheduler(runtime: Runtime): Scheduler {
     doneOn.set(institution.id, day.today);
   }
 
-  const catchUp = (): Promise<void> =>
+  const catchUp = (only?: string): Promise<void> =>
     enqueue(async () => {
       const rows = await database.all<{ institution: Institution }>(
-        sql`select ${INSTITUTION} as institution from institutions i`,
+        sql`select ${INSTITUTION} as institution from institutions i ${when(only, sql`where id = ${only}`)}`,
       );
       for (const { institution } of rows) {
         await runDailyJobs(institution).catch((err: unknown) =>

@@ -25,7 +25,7 @@ export function deliver(exchange: Exchange, pair: TokenPair, { cookie }: Deliver
     ...cookieOptions(exchange),
     maxAge: REFRESH_TOKEN_MS,
   });
-  return { accessToken: pair.accessToken };
+  return { ...pair, refreshToken: undefined };
 }
 
 export async function signInAs(

@@ -64,9 +64,11 @@ export function beginSignIn(
       insert into sign_ins (id, auth_subject, device, current_hash, created_at, rotated_at)
       values (${id}, ${user?.authSubject}, ${device}, ${hash}, ${now}, ${now})`);
     await storeToken(db, id, hash, now);
+    const authSubject = user?.authSubject ?? null;
     return {
+      authSubject,
       refreshToken,
-      accessToken: await keys.signAccessToken(id, user?.authSubject ?? null, now),
+      accessToken: await keys.signAccessToken(id, authSubject, now),
     };
   });
 }
@@ -110,7 +112,11 @@ export async function rotate(
         update sign_ins set previous_hash = ${hash}, current_hash = ${nextHash}, rotated_at = ${now}
         where id = ${id}`);
     }
-    return { refreshToken, accessToken: await keys.signAccessToken(id, authSubject, now) };
+    return {
+      authSubject,
+      refreshToken,
+      accessToken: await keys.signAccessToken(id, authSubject, now),
+    };
   });
   // Thrown after the commit, so that a revocation stands.
   if (!pair) {

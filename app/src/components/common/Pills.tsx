@@ -1,0 +1,100 @@
+import type { ReactElement } from 'react';
+import { ScrollView, View } from 'react-native';
+import { formatCount } from '@school-hr/core/rules/format';
+import { RADIUS, SPACE, themed } from '../../theme';
+import Icon, { type IconName } from './Icon';
+import Tappable from './Tappable';
+import Text from './Text';
+
+export interface Option<Value> {
+  value: Value;
+  label: string;
+  icon?: IconName;
+  count?: number;
+}
+
+interface Props<Value> {
+  /** What is being chosen, for screen readers. */
+  label: string;
+  options: readonly Option<Value>[];
+  value: NoInfer<Value> | undefined;
+  onChange(value: Value): void;
+  /** Filters scroll; choices in a form wrap, or share the width equally. */
+  layout?: 'scroll' | 'wrap' | 'equal';
+}
+
+export default function Pills<const Value>({
+  label,
+  options,
+  value,
+  onChange,
+  layout = 'scroll',
+}: Props<Value>): ReactElement {
+  const styles = useStyles();
+  const pills = (
+    <View
+      role="radiogroup"
+      aria-label={label}
+      style={[styles.group, layout === 'wrap' && styles.wrap]}
+    >
+      {options.map(option => {
+        const isChosen = option.value === value;
+        const ink = isChosen ? 'onFill' : 'quiet';
+        return (
+          <Tappable
+            key={String(option.value)}
+            role="radio"
+            aria-checked={isChosen}
+            style={layout === 'equal' && styles.equal}
+            onPress={() => onChange(option.value)}
+          >
+            <View
+              style={[styles.pill, layout === 'equal' && styles.tight, isChosen && styles.chosen]}
+            >
+              {option.icon && <Icon name={option.icon} tone={ink} size={15} />}
+              <Text kind="label" tone={ink} align="center">
+                {option.label}
+              </Text>
+              {option.count !== undefined && (
+                <Text kind="badge" tone={ink}>
+                  {formatCount(option.count)}
+                </Text>
+              )}
+            </View>
+          </Tappable>
+        );
+      })}
+    </View>
+  );
+  return layout === 'scroll' ? (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      style={styles.strip}
+    >
+      {pills}
+    </ScrollView>
+  ) : (
+    pills
+  );
+}
+
+const useStyles = themed(palette => ({
+  strip: { flexGrow: 0, maxWidth: '100%' },
+  group: { flexDirection: 'row', columnGap: SPACE.sm },
+  wrap: { flexWrap: 'wrap' },
+  equal: { flex: 1 },
+  pill: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 6,
+    paddingHorizontal: 14,
+    paddingVertical: 9,
+    borderRadius: RADIUS.round,
+    backgroundColor: palette.field,
+  },
+  tight: { paddingHorizontal: SPACE.xs },
+  chosen: { backgroundColor: palette.blue.fill },
+}));

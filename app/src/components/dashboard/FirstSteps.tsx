@@ -1,0 +1,42 @@
+import { useState, type ReactElement } from 'react';
+import type { Dashboard } from '@school-hr/core/contract/dashboard';
+import BranchSheet from '../calendar/BranchSheet';
+import Button from '../common/Button';
+import Card from '../common/Card';
+import Text from '../common/Text';
+import PersonSheet from '../people/PersonSheet';
+
+/** Leads an empty institution to its first branch and then its first teacher. */
+export default function FirstSteps({ hasBranch }: Pick<Dashboard, 'hasBranch'>): ReactElement {
+  const [sheet, setSheet] = useState<'branch' | 'person'>();
+  const close = (): void => setSheet(undefined);
+  return (
+    <>
+      {hasBranch ? (
+        <Card title="Step 2 of 2: your staff">
+          <Text tone="quiet">
+            A teacher signs in with their e-mail and can check in straight away.
+          </Text>
+          <Button
+            label="Add the first teacher"
+            icon="person-add-outline"
+            onPress={() => setSheet('person')}
+          />
+        </Card>
+      ) : (
+        <Card title="Step 1 of 2: your campus">
+          <Text tone="quiet">
+            Say where the campus is and when work starts, so that check-ins can be judged.
+          </Text>
+          <Button
+            label="Add the first branch"
+            icon="business-outline"
+            onPress={() => setSheet('branch')}
+          />
+        </Card>
+      )}
+      {sheet === 'branch' && <BranchSheet onClose={close} />}
+      {sheet === 'person' && <PersonSheet onClose={close} />}
+    </>
+  );
+}

@@ -1,0 +1,73 @@
+import type { ReactElement } from 'react';
+import { formatDate } from '@school-hr/core/rules/format';
+import { go } from '../../navigation/go';
+import { mayOpen } from '../../navigation/screen';
+import { SCREEN_NAMES, screens } from '../../navigation/screens';
+import { usePerson } from '../../services/people';
+import { useMoney, useProfile } from '../../store/profile';
+import Card from '../common/Card';
+import Fact from '../common/Fact';
+import IconDisc from '../common/IconDisc';
+import ListRow from '../common/ListRow';
+import Loaded from '../common/Loaded';
+import Stack from '../common/Stack';
+import Identity from '../shared/Identity';
+import EmploymentBadge from './EmploymentBadge';
+import PersonActions from './PersonActions';
+
+export default function PersonDetail({
+  id,
+  onDeleted,
+}: {
+  id: string;
+  onDeleted(): void;
+}): ReactElement {
+  const money = useMoney();
+  const profile = useProfile();
+  const records = SCREEN_NAMES.flatMap(name => {
+    const entry = screens[name];
+    return entry.ofEmployee && mayOpen(entry, profile) ? [{ name, ...entry.ofEmployee }] : [];
+  });
+  return (
+    <Loaded query={usePerson({ id })}>
+      {person => (
+        <>
+          <Card>
+            <Identity name={person.name} role={person.role}>
+              <EmploymentBadge person={person} />
+            </Identity>
+            <Fact label="Code" value={person.code} />
+            <Fact label="E-mail" value={person.email ?? 'Does not use the app'} />
+            <Fact label="Designation" value={person.designation} />
+            <Fact label="Department" value={person.department} />
+            <Fact label="Branch" value={person.branchName} />
+            <Fact label="Joined" value={formatDate(person.joinDate)} />
+            <Fact label="Exit date" value={person.exitDate && formatDate(person.exitDate)} />
+            <Fact label="Check-in" value={person.checkInRequired ? 'Required' : 'Not required'} />
+            <Fact
+              label="Signed in"
+              value={person.email && !person.hasSignedIn ? 'Never' : null}
+              tone="amber"
+            />
+            <Fact
+              label="Monthly gross"
+              value={person.grossMonthly && money(person.grossMonthly)}
+              tone="emerald"
+            />
+          </Card>
+          <PersonActions person={person} onDeleted={onDeleted} />
+          <Stack gap="sm">
+            {records.map(({ name, label, icon }) => (
+              <ListRow
+                key={name}
+                title={label}
+                leading={<IconDisc icon={icon} size={32} />}
+                onPress={() => go(name, { employeeId: id })}
+              />
+            ))}
+          </Stack>
+        </>
+      )}
+    </Loaded>
+  );
+}

@@ -1,0 +1,66 @@
+import { accountRoutes, type NewInstitution, type Tokens } from '@school-hr/core/contract/accounts';
+import { serviceRoutes } from '@school-hr/core/contract/service';
+import { isSame } from '@school-hr/core/rules/changes';
+import { vault } from '../platform/vault';
+import { store } from '../store';
+import { ownerLeft, profileLoaded } from '../store/slices/account';
+import { preferred } from '../store/slices/preferences';
+import { api } from './api';
+import { asFailure } from './failure';
+import { call } from './http';
+import { defineQuery } from './queries';
+
+export const useSignInOptions = defineQuery(accountRoutes.options, 'never');
+
+export async function chooseServer(serverUrl: string): Promise<void> {
+  await call(serviceRoutes.health, {}, { serverUrl });
+  store.dispatch(preferred({ serverUrl }));
+}
+
+/** Throws a `not_registered` failure for an address that no institution knows. */
+export async function completeSignIn(tokens: Tokens): Promise<void> {
+  await vault.write(tokens);
+  const profile = await call(accountRoutes.me, {});
+  store.dispatch(api.util.resetApiState());
+  if (profile.id !== store.getState().account.ownerId) {
+    store.dispatch(ownerLeft());
+  }
+  store.dispatch(profileLoaded(profile));
+}
+
+export async function requestCode(email: string): Promise<string> {
+  return (await call(accountRoutes.start, { email })).challengeId;
+}
+
+export async function signInWithCode(challengeId: string, code: string): Promise<void> {
+  await completeSignIn(await call(accountRoutes.verify, { challengeId, code, ...vault.delivery }));
+}
+
+export async function enterDemo(email: string): Promise<void> {
+  await completeSignIn(await call(accountRoutes.enterDemo, { email, ...vault.delivery }));
+}
+
+export async function setUpInstitution(key: string, institution: NewInstitution): Promise<void> {
+  await completeSignIn(await call(accountRoutes.setUp, { ...institution, key, ...vault.delivery }));
+}
+
+/** Picks up a new date, role or branch. When it fails, the stored profile serves until the next try. */
+export async function reloadProfile(): Promise<void> {
+  const fresh = await call(accountRoutes.me, {}).catch(() => null);
+  const { profile } = store.getState().account;
+  if (fresh && fresh.id === profile?.id && !isSame(fresh, profile)) {
+    store.dispatch(profileLoaded(fresh));
+  }
+}
+
+export async function signOut(): Promise<void> {
+  const { refreshToken } = (await vault.read()) ?? {};
+  await call(accountRoutes.signOut, { refreshToken, ...vault.delivery }).catch((error: unknown) => {
+    // A phone can forget its token unaided, but only the server can end a cookie.
+    if (vault.delivery.cookie) {
+      throw asFailure(error);
+    }
+  });
+  await vault.write(null);
+  store.dispatch(ownerLeft());
+}
