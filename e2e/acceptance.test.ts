@@ -77,20 +77,6 @@ test('4. Location denied: an explanation, a settings link and no record', async 
   expect((await teacher.get('/attendance/today')).record).toBeNull();
 });
 
-// 5
-
-// -
-
-// 6
-
-// -
-
-// 7
-
-// -
-
-// 8
-
 test('9. Branch limits: a link to another branch’s employee is denied', async ({
   school,
   signIn,
@@ -103,9 +89,3 @@ test('9. Branch limits: a link to another branch’s employee is denied', async 
   await expect(seen(page, 'Access denied')).toBeVisible();
   await expect(page.getByText(elsewhere.name)).toHaveCount(0);
 });
-
-// 10
-
-// -
-
-// 11

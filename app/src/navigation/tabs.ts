@@ -15,9 +15,8 @@ export interface Tab {
 const ADMIN_TABS: Tab[] = [
   { name: 'Dashboard', label: 'Dashboard', icon: 'grid' },
   { name: 'People', label: 'People', icon: 'people' },
-  // { name: 'Approvals', label: 'Approvals', icon: 'checkmark-done-circle' },
-
-  // { name: 'Payroll', label: 'Payroll', icon: 'wallet' },
+  { name: 'Approvals', label: 'Approvals', icon: 'checkmark-done-circle' },
+  { name: 'Payroll', label: 'Payroll', icon: 'wallet' },
   { name: 'More', label: 'More', icon: 'ellipsis-horizontal-circle' },
 ];
 
@@ -26,14 +25,16 @@ export const TABS: Record<Role, Tab[]> = {
   branch_admin: ADMIN_TABS,
   teacher: [
     { name: 'Home', label: 'Home', icon: 'home' },
-    // { name: 'MyAttendance', label: 'Attendance', icon: 'calendar' },
-
-    // { name: 'Leave', label: 'Leave', icon: 'airplane' },
-
-    // { name: 'Payslips', label: 'Payslips', icon: 'wallet' },
+    { name: 'MyAttendance', label: 'Attendance', icon: 'calendar' },
+    { name: 'Leave', label: 'Leave', icon: 'airplane' },
+    { name: 'Payslips', label: 'Payslips', icon: 'wallet' },
     { name: 'More', label: 'More', icon: 'ellipsis-horizontal-circle' },
   ],
-  student: [{ name: 'More', label: 'More', icon: 'ellipsis-horizontal-circle' }],
+  student: [
+    { name: 'StudentHome', label: 'Home', icon: 'home' },
+    { name: 'StudentAttendance', label: 'Attendance', icon: 'calendar' },
+    { name: 'Notices', label: 'Notices', icon: 'megaphone' },
+  ],
 };
 
 interface MenuSection {

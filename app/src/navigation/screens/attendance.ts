@@ -11,4 +11,8 @@ export const attendanceScreens = {
     allow: 'attendance.manage',
     menu: { section: 'School', label: 'Today’s board', icon: 'today-outline' },
   }),
+  MyAttendance: screen(() => import('../../screens/teacher/MyAttendanceScreen'), {
+    path: 'attendance',
+    allow: 'attendance.read',
+  }),
 };

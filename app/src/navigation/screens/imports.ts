@@ -1,1 +1,8 @@
-export const importScreens = {};
+import { screen } from '../screen';
+
+export const importScreens = {
+  Import: screen(() => import('../../screens/admin/ImportScreen'), {
+    path: 'import',
+    allow: 'people.manage',
+  }),
+};

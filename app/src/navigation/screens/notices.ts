@@ -1,1 +1,8 @@
-export const noticeScreens = {};
+import { screen } from '../screen';
+
+export const noticeScreens = {
+  Notices: screen(() => import('../../screens/shared/NoticesScreen'), {
+    path: 'notices',
+    allow: 'account.use',
+  }),
+};

@@ -1,1 +1,8 @@
-export const payrollScreens = {};
+import { screen } from '../screen';
+
+export const payrollScreens = {
+  Payroll: screen(() => import('../../screens/admin/PayrollScreen'), {
+    path: 'payroll',
+    allow: 'payroll.manage',
+  }),
+};
