@@ -20,6 +20,16 @@ jest.mock('react-native-webview', () => ({
   default: 'WebView',
   WebView: 'WebView',
 }));
+jest.mock('@react-native-documents/picker', () => ({
+  pick: jest.fn(),
+  keepLocalCopy: jest.fn(),
+  types: {},
+  errorCodes: { OPERATION_CANCELED: 'OPERATION_CANCELED' },
+  isErrorWithCode: (error: object) => 'code' in error,
+}));
+jest.mock('react-native-passkey', () => ({
+  Passkey: { isSupported: () => true, create: jest.fn(), get: jest.fn() },
+}));
 jest.mock('react-native-keychain', () => ({
   ACCESSIBLE: {},
   getGenericPassword: jest.fn(async () => false),

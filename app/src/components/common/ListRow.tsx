@@ -6,13 +6,15 @@ import Stack from './Stack';
 import Tappable from './Tappable';
 import Text from './Text';
 
-interface Props {
+export interface ListRowProps {
   title: string;
   /** Parts that are present are joined by dots. */
   details?: readonly (string | null | undefined | false)[];
   leading?: ReactNode;
   /** By default a chevron, if the row can be pressed. */
   trailing?: ReactNode;
+  /** Makes the row a checkbox. */
+  checked?: boolean;
   onPress?(): void;
 }
 
@@ -21,8 +23,9 @@ export default function ListRow({
   details = [],
   leading,
   trailing,
+  checked,
   onPress,
-}: Props): ReactElement {
+}: ListRowProps): ReactElement {
   const styles = useStyles();
   const caption = details.filter(Boolean).join(' · ');
   const content = (
@@ -42,7 +45,12 @@ export default function ListRow({
     </>
   );
   return onPress ? (
-    <Tappable style={styles.row} onPress={onPress}>
+    <Tappable
+      role={checked === undefined ? 'button' : 'checkbox'}
+      aria-checked={checked}
+      style={styles.row}
+      onPress={onPress}
+    >
       {content}
     </Tappable>
   ) : (

@@ -2,10 +2,8 @@ import { useState, type ReactElement } from 'react';
 import type { Person } from '@school-hr/core/contract/people';
 import { plural } from '@school-hr/core/rules/format';
 import BranchFilter from '../../components/calendar/BranchFilter';
-import Avatar from '../../components/common/Avatar';
 import Button from '../../components/common/Button';
 import ListHeading from '../../components/common/ListHeading';
-import ListRow from '../../components/common/ListRow';
 import NameCell from '../../components/common/NameCell';
 import PagedList from '../../components/common/PagedList';
 import Pills from '../../components/common/Pills';
@@ -15,6 +13,7 @@ import Stack from '../../components/common/Stack';
 import type { Column } from '../../components/common/TableRow';
 import EmploymentBadge from '../../components/people/EmploymentBadge';
 import PersonDetail from '../../components/people/PersonDetail';
+import PersonRow from '../../components/people/PersonRow';
 import PersonSheet from '../../components/people/PersonSheet';
 import { go, useSetParams } from '../../navigation/go';
 import { showBanner } from '../../platform/banner';
@@ -116,12 +115,7 @@ export default function PeopleScreen({
           onPress: ({ id }) => setParams({ open: id === open ? undefined : id }),
         }}
         renderRow={person => (
-          <ListRow
-            title={person.name}
-            details={[person.code, person.designation, person.department]}
-            leading={<Avatar name={person.name} />}
-            onPress={() => go('Person', { id: person.id })}
-          />
+          <PersonRow person={person} onPress={() => go('Person', { id: person.id })} />
         )}
       />
       {isAdding && <PersonSheet suggested={{ branchId }} onClose={() => setAdding(false)} />}
