@@ -8,6 +8,7 @@ import { conflict, forbidden, invalid } from '../../errors';
 import type { Runtime } from '../../runtime';
 import { audit } from '../../work/audit';
 import { beginWork, transact, type Work } from '../../work/work';
+import { institutionFounded } from './events';
 
 function currencyOf(code: string): Currency {
   if (!Intl.supportedValuesOf('currency').includes(code)) {
@@ -42,6 +43,7 @@ async function insertInstitution(
   }
   const after = { name, timezone, currency: currency.code, adminName, adminEmail };
   audit(work, { action: 'institution.added', recordId: id, after });
+  await institutionFounded.emit(work);
 }
 
 export async function addInstitution(runtime: Runtime, input: NewInstitution): Promise<void> {
