@@ -14,6 +14,7 @@ const dashboard = z.object({
   exempt: z.number(),
   /** Why today is off, if it is at every branch shown. */
   dayOff: z.string().nullable(),
+  openVacancies: z.number(),
   hasBranch: z.boolean(),
   hasStaff: z.boolean(),
 });

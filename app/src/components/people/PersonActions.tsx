@@ -5,6 +5,7 @@ import { ask } from '../../platform/dialog';
 import { editPerson, invite, removePerson } from '../../services/people';
 import Button from '../common/Button';
 import ButtonRow from '../common/ButtonRow';
+import DeleteButton from '../common/DeleteButton';
 import DeactivateSheet from './DeactivateSheet';
 import PersonSheet from './PersonSheet';
 
@@ -29,14 +30,6 @@ export default function PersonActions({
       await editPerson({ id, exitDate: null });
     }
   }
-  async function remove(): Promise<void> {
-    const message =
-      'This is for someone entered by mistake. Their attendance and leave are deleted too, for good.';
-    if (await ask({ title: `Delete ${name}?`, message, action: 'Delete', destructive: true })) {
-      await removePerson({ id });
-      onDeleted();
-    }
-  }
 
   return (
     <>
@@ -56,7 +49,11 @@ export default function PersonActions({
         ) : (
           <Button label="Deactivate" look="plain" onPress={() => setSheet('deactivate')} />
         )}
-        <Button label="Delete" look="tinted" tone="red" onPress={remove} />
+        <DeleteButton
+          thing={name}
+          consequence="This is for someone entered by mistake. Their attendance and leave are deleted too, for good."
+          onDelete={() => removePerson({ id }).then(onDeleted)}
+        />
       </ButtonRow>
       {sheet === 'edit' && <PersonSheet person={person} onClose={closeSheet} />}
       {sheet === 'deactivate' && <DeactivateSheet person={person} onClose={closeSheet} />}

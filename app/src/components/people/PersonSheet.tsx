@@ -14,6 +14,10 @@ import { useSavingForm } from '../form/useSavingForm';
 import { personDefaults, personForm, savePerson } from './personForm';
 
 const ROLES = STAFF_ROLES.map(value => ({ value, label: ROLE_NAMES[value] }));
+const STATUSES = [
+  { value: 'active', label: 'Active' },
+  { value: 'inactive', label: 'Inactive' },
+];
 const SALARY_CHANGES = [
   { value: false, label: 'Changes from a date' },
   { value: true, label: 'Corrects the last entry' },
@@ -97,6 +101,15 @@ export default function PersonSheet({
             <MomentField form={form} name="salaryFrom" label="Paid from" />
           )}
         </>
+      )}
+      <ChoiceField form={form} name="status" label="Status" options={STATUSES} />
+      {form.watch('status') === 'inactive' && (
+        <MomentField
+          form={form}
+          name="exitDate"
+          label="Exit date"
+          hint="Their last paid day. Today, if left empty."
+        />
       )}
     </FormSheet>
   );

@@ -5,9 +5,7 @@ import { differences } from '@school-hr/core/rules/changes';
 import type { IsoDate } from '@school-hr/core/rules/dates';
 import { addPerson, editPerson } from '../../services/people';
 
-const common = personFields
-  .omit({ status: true })
-  .extend({ from: date, salaryFrom: date, correctsSalary: z.boolean() });
+const common = personFields.extend({ from: date, salaryFrom: date, correctsSalary: z.boolean() });
 
 export const personForm = z.discriminatedUnion('withoutApp', [
   common.extend({ withoutApp: z.literal(false), email }),
@@ -25,6 +23,8 @@ export function personDefaults(known: Partial<Person>, today: IsoDate): PersonVa
     branchId: '',
     joinDate: today,
     grossMonthly: '',
+    status: 'active',
+    exitDate: null,
     ...known,
     email: known.email ?? '',
     withoutApp: known.email === null,
@@ -39,8 +39,10 @@ export function personDefaults(known: Partial<Person>, today: IsoDate): PersonVa
 export function savePerson(
   id: string,
   before: Person | undefined,
-  values: z.output<typeof personForm>,
+  form: z.output<typeof personForm>,
 ): Promise<Person> {
+  // The form shows the exit date only while the status is inactive.
+  const values = { ...form, exitDate: form.status === 'inactive' ? form.exitDate : undefined };
   if (!before) {
     return addPerson({ ...values, id });
   }

@@ -5,6 +5,7 @@ import { sql } from '../../db/sql';
 import { countStandings } from '../attendance';
 import { loadCalendar } from '../calendar';
 import { EMPLOYEES } from '../people';
+import { countOpenVacancies } from '../recruitment';
 
 export async function readDashboard(work: ScopedWork, askedBranchId?: string): Promise<Dashboard> {
   const only = await branchInView(work, askedBranchId);
@@ -22,6 +23,7 @@ export async function readDashboard(work: ScopedWork, askedBranchId?: string): P
     present: counts.present + counts.late,
     onLeave: counts.on_leave,
     dayOff: isDayOff ? (days[0]?.name ?? 'Weekly day off') : null,
+    openVacancies: await countOpenVacancies(work, askedBranchId),
     hasBranch: branchIds.length > 0,
     hasStaff: Boolean(anyone),
   };
