@@ -1,0 +1,3 @@
+export default function LeaveEvidence(_props: { id: string }): null {
+  return null;
+}
