@@ -6,6 +6,7 @@ import { endpoints } from './routes';
 export { EMPLOYEES, findEmployees, requireEmployee, type Employee } from './employees';
 export { employeeDeleting, employmentChanged, salaryChanged, salaryCorrecting } from './events';
 export { postingsOf } from './postings';
+export { deleteUsers } from './remove';
 export { reviseSalaries, salariesOf, type Salary } from './salaries';
 
 export const people: Feature = {

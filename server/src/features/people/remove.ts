@@ -2,8 +2,16 @@ import { assertMayDecide, assertMayManageAccount, standsAlone } from '../../acce
 import type { ScopedWork } from '../../access/scope';
 import { sql } from '../../db/sql';
 import { audit } from '../../work/audit';
+import type { Work } from '../../work/work';
 import { requireEmployee } from './employees';
 import { employeeDeleting } from './events';
+
+export async function deleteUsers({ db }: Work, userIds: readonly string[]): Promise<void> {
+  if (userIds.length > 0) {
+    await db.run(sql`delete from notifications where user_id = any(${userIds})`);
+    await db.run(sql`delete from users where id = any(${userIds})`);
+  }
+}
 
 export async function removePerson(work: ScopedWork, id: string): Promise<void> {
   const employee = await requireEmployee(work, id, { lock: true });
@@ -16,8 +24,7 @@ export async function removePerson(work: ScopedWork, id: string): Promise<void> 
   if (standsAlone(role)) {
     await work.db.run(sql`update users set branch_id = null where id = ${userId}`);
   } else {
-    await work.db.run(sql`delete from notifications where user_id = ${userId}`);
-    await work.db.run(sql`delete from users where id = ${userId}`);
+    await deleteUsers(work, [userId]);
   }
   audit(work, {
     action: 'employee.deleted',
