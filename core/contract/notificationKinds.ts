@@ -12,6 +12,8 @@ export const NOTIFICATION_KINDS = [
   'evaluation_due', // the cycle; to an evaluator
   'evaluation_returned', // the evaluation; to its evaluator
   'evaluation_released', // the evaluation; to the employee
+  'evaluation_amended', // the evaluation; to the employee, after a released result changed
+  'evaluation_answered', // the evaluation; to admins, when the employee replies
 ] as const;
 
 export type NotificationKind = (typeof NOTIFICATION_KINDS)[number];

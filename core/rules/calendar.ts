@@ -1,4 +1,5 @@
-import { weekdayOf, type ClockTime, type IsoDate } from './dates';
+import { differences, isEmpty } from './changes';
+import { datesBetween, weekdayOf, type ClockTime, type IsoDate } from './dates';
 import type { Point } from './geofence';
 import { inForce, type Dated } from './timeline';
 
@@ -95,4 +96,36 @@ export function workDay(
   return vacation
     ? { share, due: 0, kind: 'vacation', name: vacation.name }
     : { share, due: share, kind: 'working', name: null };
+}
+
+const LONGEST_HOLIDAY_DAYS = 3;
+
+type Span = Pick<CalendarEntry, 'start' | 'end' | 'branchId'>;
+
+/** More than three working days, at any branch that they cover, are a vacation. */
+export function usualKind(
+  calendar: Calendar,
+  { start, end, branchId }: Span,
+): 'holiday' | 'vacation' {
+  const isLong = (shareOn: (date: IsoDate) => number): boolean =>
+    datesBetween(start, end).reduce((sum, date) => sum + shareOn(date), 0) > LONGEST_HOLIDAY_DAYS;
+  const branchIds = branchId ? [branchId] : [...calendar.termsByBranch.keys()];
+  const isVacation =
+    branchIds.length === 0
+      ? isLong(date => MONDAY_TO_FRIDAY[weekdayOf(date) - 1] ?? 0)
+      : branchIds.some(id =>
+          isLong(date => workDay(calendar, { branchId: id, week: null }, date).share),
+        );
+  return isVacation ? 'vacation' : 'holiday';
+}
+
+/** An entry of the usual kind for its length stays so on new dates. Any other kind was chosen. */
+export function kindAfterMove(
+  calendar: Calendar,
+  entry: CalendarEntry,
+  to: Span,
+): CalendarEntry['kind'] {
+  const others = calendar.entries.filter(other => !isEmpty(differences(other, entry)));
+  const without = { ...calendar, entries: others };
+  return entry.kind === usualKind(without, entry) ? usualKind(without, to) : entry.kind;
 }

@@ -26,4 +26,8 @@ create table holidays (
   ends_on date not null check (ends_on >= starts_on),
   foreign key (institution_id, branch_id) references branches (institution_id, id)
 );
-create index holidays_by_date on holidays (institution_id, starts_on);
+create unique index holidays_once
+  on holidays (institution_id, starts_on, ends_on, branch_id, lower(name)) nulls not distinct;
+
+create unique index notifications_by_id on notifications (id);
+create index notifications_by_age on notifications (institution_id, created_at);

@@ -24,7 +24,7 @@ const CHANNEL = 'notifications';
 const MOST_IDS_IN_A_RING = 200;
 
 export async function writeNotifications({ db, institution, now, pending }: Work): Promise<void> {
-  const userIds = pending.announcements.flatMap(announcement => announcement.userIds);
+  const userIds = [...new Set(pending.announcements.flatMap(announcement => announcement.userIds))];
   if (userIds.length === 0) {
     return;
   }
@@ -34,13 +34,18 @@ export async function writeNotifications({ db, institution, now, pending }: Work
     insert into notifications (institution_id, created_at, user_id, kind, ref_id, text)
     select ${institution.id}, ${now}, unnest("userIds"), kind, "refId", text
     from ${rowsOf(pending.announcements, { userIds: 'uuid[]', kind: 'text', refId: 'uuid', text: 'text' })}`);
-  const rung = userIds.length > MOST_IDS_IN_A_RING ? EVERYONE : userIds.join();
-  await db.run(sql`select pg_notify(${CHANNEL}, ${rung})`);
+  await db.run(sql`
+    select pg_notify(${CHANNEL}, string_agg(id, ','))
+    from unnest(${userIds}::text[]) with ordinality as rung(id, place)
+    group by place / ${MOST_IDS_IN_A_RING}`);
 }
 
 export const EVERYONE = 'everyone';
 
-/** Emits a user's id, or `EVERYONE`, in every server process once notifications have committed. */
+/**
+ * Emits a user's id in every server process once their notifications have committed, and
+ * `EVERYONE` after a break in the connection, when rings may have been missed.
+ */
 export type Doorbell = EventEmitter;
 
 export async function connectDoorbell(database: Database): Promise<Doorbell> {

@@ -36,6 +36,18 @@ export async function loadCalendar({ db, institution }: Work): Promise<Calendar>
 }
 
 /**
+ * The calendar, kept from changing until the transaction ends, for writes that a change would
+ * have to put right. Call it before taking any other lock, as `changeCalendar` does.
+ */
+export async function holdCalendar(work: Work): Promise<Calendar> {
+  const { calendarRevision } = await work.db.one<{ calendarRevision: string }>(
+    sql`select calendar_revision from institutions where id = ${work.institution.id} for share`,
+  );
+  work.institution.calendarRevision = calendarRevision;
+  return loadCalendar(work);
+}
+
+/**
  * Every write to branch terms or holidays goes through here: one writer at a time, with each
  * process's cache dropped on commit. `write` answers with the dates that it affected, if any.
  */

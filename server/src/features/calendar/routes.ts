@@ -1,10 +1,19 @@
 import { branchRoutes } from '@school-hr/core/contract/branches';
+import { holidayRoutes } from '@school-hr/core/contract/holidays';
 import { endpoint, type Endpoint } from '../../http/endpoint';
 import { addBranch, editBranch, listBranches, readBranch } from './branches';
+import { addHoliday, editHoliday, listHolidays, removeHoliday } from './holidays';
 
 export const endpoints: Endpoint[] = [
   endpoint(branchRoutes.list, listBranches),
   endpoint(branchRoutes.add, addBranch),
   endpoint(branchRoutes.get, (work, { id }) => readBranch(work, id)),
   endpoint(branchRoutes.edit, editBranch),
+  endpoint(holidayRoutes.list, listHolidays),
+  endpoint(holidayRoutes.add, addHoliday),
+  endpoint(holidayRoutes.edit, editHoliday),
+  endpoint(holidayRoutes.remove, async (work, { id }) => {
+    await removeHoliday(work, id);
+    return {};
+  }),
 ];
