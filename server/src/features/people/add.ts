@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import type { peopleRoutes } from '@school-hr/core/contract/people';
 import type { InputOf } from '@school-hr/core/contract/route';
-import { BEGINNING } from '@school-hr/core/rules/dates';
+import { BEGINNING, earlier } from '@school-hr/core/rules/dates';
 import { changeTenure, STAYING } from '@school-hr/core/rules/employment';
 import {
   assertAnAdminRemains,
@@ -17,21 +17,25 @@ import { audit } from '../../work/audit';
 import { readAmount } from '../../work/localise';
 import type { Work } from '../../work/work';
 import { searchTextOf, type Employee } from './employees';
+import { employeesAdded } from './events';
 import { insertPostings } from './postings';
 import { storeSalaries } from './salaries';
 
 export type NewPerson = InputOf<typeof peopleRoutes.add> & { id: string };
 
-export function assertExitFollowsJoining({ joinDate, exitDate }: Employee): void {
+export function assertExitFollowsJoining({
+  joinDate,
+  exitDate,
+}: Pick<NewPerson, 'joinDate' | 'exitDate'>): void {
   if (exitDate && exitDate < joinDate) {
     throw invalid('exitDate', 'The exit date cannot be before the join date.');
   }
 }
 
 /** Admins with one of these addresses who are not yet employees, by e-mail. */
-async function findUnlistedAdmins(
+export async function findUnlistedAdmins(
   work: Work,
-  people: readonly NewPerson[],
+  people: readonly Pick<NewPerson, 'email'>[],
 ): Promise<Map<string, Subject>> {
   const users = await work.db.all<Subject & { email: string }>(sql`
     select id as user_id, role, branch_id, email from users u
@@ -61,6 +65,9 @@ async function insertEmployees(
 
 /** Adds any number of employees in a fixed number of statements. */
 export async function addPeople(work: ScopedWork, people: readonly NewPerson[]): Promise<void> {
+  if (people.length === 0) {
+    return;
+  }
   for (const branchId of new Set(people.map(person => person.branchId))) {
     await requireBranch(work, branchId);
   }
@@ -113,4 +120,8 @@ export async function addPeople(work: ScopedWork, people: readonly NewPerson[]):
   for (const { role } of admins) {
     await assertAnAdminRemains(work, role);
   }
+  await employeesAdded.emit(work, {
+    employeeIds: people.map(({ id }) => id),
+    from: people.map(({ joinDate }) => joinDate).reduce(earlier),
+  });
 }

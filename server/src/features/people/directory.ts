@@ -26,7 +26,7 @@ function personColumns({ today }: Work): Sql {
       from postings where employee_id = e.id and ${today} between starts_on and ends_on) as posting`;
 }
 
-function present(work: Work, row: PersonRow): Person {
+function present(work: Work, row: PersonRow): Employee & Person {
   return {
     ...row,
     ...row.posting,
@@ -41,6 +41,14 @@ export async function readPerson(work: ScopedWork, id: string): Promise<Person> 
     select ${personColumns(work)} from ${EMPLOYEES}
     where e.id = ${id} and e.institution_id = ${work.institution.id}`);
   return present(work, scoped(work, 'employee', row));
+}
+
+/** The whole institution's employees by code, whatever the user's reach. */
+export async function everyPerson(work: Work): Promise<(Employee & Person)[]> {
+  const rows = await work.db.all<PersonRow>(sql`
+    select ${personColumns(work)} from ${EMPLOYEES}
+    where e.institution_id = ${work.institution.id} order by length(e.code), e.code`);
+  return rows.map(row => present(work, row));
 }
 
 export async function listPeople(

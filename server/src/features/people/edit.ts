@@ -3,74 +3,84 @@ import type { InputOf } from '@school-hr/core/contract/route';
 import { differences, isEmpty } from '@school-hr/core/rules/changes';
 import { earlier } from '@school-hr/core/rules/dates';
 import { changeTenure } from '@school-hr/core/rules/employment';
-import { assertAnAdminRemains, assertMayDecide, assertMayManageAccount } from '../../access/admins';
-import type { ScopedWork } from '../../access/scope';
-import { sql, when } from '../../db/sql';
+import { assertAnAdminRemains } from '../../access/admins';
+import { scoped, type ScopedWork } from '../../access/scope';
+import { rowsOf, sql } from '../../db/sql';
 import { audit, edited } from '../../work/audit';
 import { readAmount } from '../../work/localise';
 import type { Work } from '../../work/work';
 import { assertExitFollowsJoining } from './add';
-import { requireEmployee, searchTextOf, type Employee } from './employees';
+import { findEmployees, searchTextOf, type Employee } from './employees';
 import { employmentChanged } from './events';
-import { changePosting } from './postings';
+import { changePostings } from './postings';
+import { assertMayChange, TENURE_FIELDS } from './rights';
 import { correctLastSalary, reviseSalaries } from './salaries';
 
-type PersonEdit = InputOf<typeof peopleRoutes.edit>;
+type EditDates = Pick<InputOf<typeof peopleRoutes.edit>, 'from' | 'salaryFrom'>;
+export type PersonEdit = Omit<InputOf<typeof peopleRoutes.edit>, keyof EditDates>;
 
-async function updateEmployee(
-  { db, today }: Work,
-  before: Employee,
-  after: Employee,
-): Promise<void> {
-  const endsSignIns =
-    after.email !== before.email || earlier(before.activeUntil, after.activeUntil) < today;
+interface Update {
+  before: Employee;
+  after: Employee;
+  change: Partial<Employee>;
+}
+
+async function storeUpdates({ db, today }: Work, updates: readonly Update[]): Promise<void> {
+  const rows = updates.map(({ before, after }) => ({
+    ...after,
+    searchText: searchTextOf(after),
+    endsSignIns:
+      after.email !== before.email || earlier(before.activeUntil, after.activeUntil) < today,
+  }));
   await db.run(sql`
-    update users set name = ${after.name}, email = ${after.email}, role = ${after.role},
-      active_until = ${after.activeUntil} ${when(endsSignIns, sql`, auth_subject = gen_random_uuid()`)}
-    where id = ${after.userId}`);
+    update users u set name = given.name, email = given.email, role = given.role, active_until = "activeUntil",
+      auth_subject = case when "endsSignIns" then gen_random_uuid() else auth_subject end
+    from ${rowsOf(rows, { userId: 'uuid', name: 'text', email: 'text', role: 'text', activeUntil: 'date', endsSignIns: 'boolean' })}
+    where u.id = "userId"`);
   await db.run(sql`
-    update employees set code = ${after.code}, department = ${after.department},
-      designation = ${after.designation}, join_date = ${after.joinDate}, exit_date = ${after.exitDate},
-      search_text = ${searchTextOf(after)}
-    where id = ${after.id}`);
+    update employees e set code = given.code, department = given.department, designation = given.designation,
+      join_date = "joinDate", exit_date = "exitDate", search_text = "searchText"
+    from ${rowsOf(rows, { id: 'uuid', code: 'text', department: 'text', designation: 'text', joinDate: 'date', exitDate: 'date', searchText: 'text' })}
+    where e.id = given.id`);
+}
+
+function planUpdate({ today }: Work, before: Employee, edit: PersonEdit): Update {
+  const joinDate = edit.joinDate ?? before.joinDate;
+  const tenure = changeTenure(before, { ...edit, joinDate }, today);
+  const change = differences(before, { ...edit, ...tenure, branchId: undefined });
+  return { before, change, after: { ...before, ...change } };
 }
 
 /** The fields that have no history: who the person is, and when they joined and left. */
-async function editDetails(work: ScopedWork, before: Employee, input: PersonEdit): Promise<void> {
-  const joinDate = input.joinDate ?? before.joinDate;
-  const tenure = changeTenure(before, { ...input, joinDate }, work.today);
-  const change = differences(before, { ...input, ...tenure, branchId: undefined });
-  if (isEmpty(change)) {
+async function editDetails(work: ScopedWork, planned: readonly Update[]): Promise<void> {
+  const updates = planned.filter(({ change }) => !isEmpty(change));
+  if (updates.length === 0) {
     return;
   }
-  const after = { ...before, ...change };
-  const movedDates = (['joinDate', 'exitDate', 'activeUntil'] as const)
-    .filter(field => field in change)
-    .flatMap(field => [before[field] ?? [], after[field] ?? []].flat());
-  const touchesAccount = 'role' in change || 'email' in change || 'activeUntil' in change;
+  for (const { before, after, change } of updates) {
+    await assertMayChange(work, before, change);
+    assertExitFollowsJoining(after);
+    audit(work, {
+      action: 'employee.edited',
+      recordId: before.id,
+      subjectId: before.userId,
+      ...edited(before, change),
+    });
+  }
+  await storeUpdates(work, updates);
+  for (const role of new Set(updates.map(({ before }) => before.role))) {
+    await assertAnAdminRemains(work, role);
+  }
 
-  if (touchesAccount) {
-    assertMayManageAccount(work, before.role, after.role);
-  }
-  if (movedDates.length > 0) {
-    await assertMayDecide(work, [before], 'join or exit date');
-  }
-  assertExitFollowsJoining(after);
-
-  await updateEmployee(work, before, after);
-  audit(work, {
-    action: 'employee.edited',
-    recordId: before.id,
-    subjectId: before.userId,
-    ...edited(before, change),
-  });
-  if (touchesAccount) {
-    await assertAnAdminRemains(work, before.role);
-  }
-  if (movedDates.length > 0) {
+  const moves = updates.flatMap(({ before, after, change }) =>
+    TENURE_FIELDS.filter(field => field in change)
+      .flatMap(field => [before[field] ?? [], after[field] ?? []].flat())
+      .map(date => ({ id: before.id, date })),
+  );
+  if (moves.length > 0) {
     await employmentChanged.emit(work, {
-      employeeIds: [before.id],
-      from: movedDates.reduce(earlier),
+      employeeIds: [...new Set(moves.map(({ id }) => id))],
+      from: moves.map(({ date }) => date).reduce(earlier),
     });
   }
 }
@@ -86,17 +96,41 @@ function checkInRequirement(
   return checkInRequired ?? (before.email === null ? true : undefined);
 }
 
-export async function editPerson(work: ScopedWork, input: PersonEdit): Promise<void> {
-  const employee = await requireEmployee(work, input.id, { lock: true });
-  const { branchId, week, workStart, from = work.today, grossMonthly, salaryFrom } = input;
+/** Edits any number of employees. Without `salaryFrom`, a salary corrects the last entry. */
+export async function editPeople(
+  work: ScopedWork,
+  edits: readonly PersonEdit[],
+  { from = work.today, salaryFrom }: EditDates,
+): Promise<void> {
+  const ids = edits.map(({ id }) => id);
+  const locked = await findEmployees(work, sql`e.id = any(${ids}) order by e.id for no key update`);
+  const byId = new Map(locked.map(employee => [employee.id, employee]));
+  const pairs = edits.map(edit => ({
+    edit,
+    employee: scoped(work, 'employee', byId.get(edit.id)),
+  }));
 
-  const checkInRequired = checkInRequirement(employee, input);
-  await changePosting(work, employee, from, { branchId, week, workStart, checkInRequired });
-  if (grossMonthly !== undefined) {
-    const gross = readAmount(work, 'grossMonthly', grossMonthly);
-    await (salaryFrom
-      ? reviseSalaries(work, salaryFrom, [{ employee, gross }])
-      : correctLastSalary(work, employee, gross));
+  await changePostings(
+    work,
+    from,
+    pairs.map(({ employee, edit }) => {
+      const { branchId, week, workStart } = edit;
+      const checkInRequired = checkInRequirement(employee, edit);
+      return { employee, wanted: { branchId, week, workStart, checkInRequired } };
+    }),
+  );
+  const revisions = pairs.flatMap(({ employee, edit: { grossMonthly } }) =>
+    grossMonthly ? { employee, gross: readAmount(work, 'grossMonthly', grossMonthly) } : [],
+  );
+  if (!salaryFrom) {
+    for (const { employee, gross } of revisions) {
+      await correctLastSalary(work, employee, gross);
+    }
+  } else if (revisions.length > 0) {
+    await reviseSalaries(work, salaryFrom, revisions);
   }
-  await editDetails(work, employee, input);
+  await editDetails(
+    work,
+    pairs.map(({ employee, edit }) => planUpdate(work, employee, edit)),
+  );
 }

@@ -1,6 +1,9 @@
 import type { IsoDate } from '@school-hr/core/rules/dates';
 import { DomainEvent } from '../../work/events';
 
+/** `from` is the earliest of their join dates. */
+export const employeesAdded = new DomainEvent<{ employeeIds: string[]; from: IsoDate }>();
+
 /** Join or exit dates, or postings, have changed for days from `from` on. */
 export const employmentChanged = new DomainEvent<{ employeeIds: string[]; from: IsoDate }>();
 

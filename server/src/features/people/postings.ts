@@ -3,13 +3,13 @@ import { differences, isEmpty } from '@school-hr/core/rules/changes';
 import { addDays, FOREVER, type IsoDate } from '@school-hr/core/rules/dates';
 import { groupBy } from '@school-hr/core/rules/grouping';
 import { changeFrom, inForce } from '@school-hr/core/rules/timeline';
-import { assertMayDecide, assertMayManageAccount } from '../../access/admins';
 import { requireBranch, type ScopedWork } from '../../access/scope';
 import { rowsOf, sql } from '../../db/sql';
 import { audit, edited } from '../../work/audit';
 import type { Work } from '../../work/work';
 import type { Employee } from './employees';
 import { employmentChanged } from './events';
+import { assertMayChange } from './rights';
 
 /** Each employee's postings, oldest first. */
 export async function postingsOf(
@@ -40,42 +40,54 @@ export async function insertPostings(
     from ${rowsOf(rows, { employeeId: 'uuid', startsOn: 'date', endsOn: 'date', branchId: 'uuid', week: 'real[]', workStart: 'text', checkInRequired: 'boolean' })}`);
 }
 
-/** Changes an employee's branch, week, start time or exemption from a date. */
-export async function changePosting(
+/** Changes employees' branch, week, start time or exemption from a date. */
+export async function changePostings(
   work: ScopedWork,
-  employee: Employee,
   from: IsoDate,
-  wanted: Partial<Posting>,
+  wishes: readonly { employee: Employee; wanted: Partial<Posting> }[],
 ): Promise<void> {
-  const { id, userId } = employee;
-  const postings = (await postingsOf(work, [id])).get(id) ?? [];
-  const replaced = inForce(postings, from);
-  const change = differences(replaced, wanted);
-  if (isEmpty(change)) {
+  const history = await postingsOf(
+    work,
+    wishes.map(({ employee }) => employee.id),
+  );
+  const moves = wishes.flatMap(({ employee, wanted }) => {
+    const postings = history.get(employee.id) ?? [];
+    const replaced = inForce(postings, from);
+    const change = differences(replaced, wanted);
+    return isEmpty(change)
+      ? []
+      : { employee, replaced, change, timeline: changeFrom(postings, from, change) };
+  });
+  if (moves.length === 0) {
     return;
   }
-  if (change.branchId) {
-    await requireBranch(work, change.branchId);
-    assertMayManageAccount(work, employee.role);
+  for (const branchId of new Set(moves.flatMap(({ change }) => change.branchId ?? []))) {
+    await requireBranch(work, branchId);
   }
-  await assertMayDecide(work, [employee], 'branch, hours or exemption from check-in');
+  for (const { employee, replaced, change } of moves) {
+    await assertMayChange(work, employee, change);
+    audit(work, {
+      action: 'posting.changed',
+      recordId: employee.id,
+      subjectId: employee.userId,
+      before: edited(replaced, change).before,
+      after: { ...change, from },
+    });
+  }
 
-  const timeline = changeFrom(postings, from, change);
-  await work.db.run(sql`delete from postings where employee_id = ${id}`);
-  await insertPostings(work, [{ employeeId: id, timeline }]);
-  await work.db.run(
-    sql`update users set branch_id = ${inForce(timeline, work.today).branchId} where id = ${userId}`,
-  );
-
-  const { before } = edited(replaced, change);
-  audit(work, {
-    action: 'posting.changed',
-    recordId: id,
-    subjectId: userId,
-    before,
-    after: { ...change, from },
-  });
-  await employmentChanged.emit(work, { employeeIds: [id], from });
+  const rows = moves.map(({ employee: { id, userId }, timeline }) => ({
+    employeeId: id,
+    userId,
+    timeline,
+    branchId: inForce(timeline, work.today).branchId,
+  }));
+  const employeeIds = rows.map(row => row.employeeId);
+  await work.db.run(sql`delete from postings where employee_id = any(${employeeIds})`);
+  await insertPostings(work, rows);
+  await work.db.run(sql`
+    update users set branch_id = "branchId"
+    from ${rowsOf(rows, { userId: 'uuid', branchId: 'uuid' })} where id = "userId"`);
+  await employmentChanged.emit(work, { employeeIds, from });
 }
 
 /** Moves people whose dated transfer has come due to their new branch. */

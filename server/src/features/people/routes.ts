@@ -4,7 +4,7 @@ import { createOnce } from '../../work/createOnce';
 import { readAmount, showAmount } from '../../work/localise';
 import { addPeople } from './add';
 import { countHeads, listPeople, readPerson } from './directory';
-import { editPerson } from './edit';
+import { editPeople } from './edit';
 import { requireEmployee } from './employees';
 import { invite } from './invite';
 import { removePerson } from './remove';
@@ -21,7 +21,7 @@ export const endpoints: Endpoint[] = [
     ),
   ),
   endpoint(peopleRoutes.edit, async (work, input) => {
-    await editPerson(work, input);
+    await editPeople(work, [input], input);
     return readPerson(work, input.id);
   }),
   endpoint(peopleRoutes.remove, async (work, { id }) => {
