@@ -7,8 +7,8 @@ create table payroll_runs (
   state text not null default 'draft' check (state in ('draft', 'finalized', 'published')),
   -- The salary split and settings that it was calculated with, which its arrears use too.
   policy jsonb not null,
-  -- The keys of the open items that an admin chose to pay for now.
-  paid_for_now text[] not null default '{}',
+  -- The open items that an admin chose to pay for now.
+  paid_for_now uuid[] not null default '{}',
   created_by uuid not null,
   calculated_at timestamptz not null,
   finalized_at timestamptz,
@@ -55,6 +55,8 @@ create table payslips (
   employer_contributions bigint not null,
   net bigint not null,
   previous_net bigint,
+  has_absence boolean not null,
+  has_arrears boolean not null,
   -- 'former' is someone who left in an earlier month and is still owed arrears.
   movement text check (movement in ('joined', 'left', 'former')),
   -- A hash of the pay, by which Finalize tells that calculating again gives the same.
@@ -73,6 +75,14 @@ create table manual_pay_entries (
   month text not null,
   entries jsonb not null,
   primary key (employee_id, month)
+);
+
+-- Drafts whose inputs changed after they were calculated. Only a hint for the screen, so it has no
+-- key on the run that could make a leave approval wait for a calculation.
+create table outdated_drafts (
+  id uuid primary key default gen_random_uuid(),
+  institution_id uuid not null,
+  run_id uuid not null
 );
 
 -- What each finalized month took under a rule that spreads a yearly amount.
