@@ -1,9 +1,9 @@
-import { pino } from 'pino';
 import { loadKeys } from './access/keys';
 import { openDatabase, openEngine } from './db/database';
 import type { Engine } from './db/engine';
 import { migrate } from './db/migrate';
 import { features } from './features';
+import { createLog } from './log';
 import { smtpMailer, terminalMailer } from './mail/mailer';
 import type { Runtime } from './runtime';
 import type { Settings } from './settings';
@@ -19,10 +19,10 @@ export async function boot(
   { engine, ...substitutes }: Substitutes = {},
 ): Promise<Runtime> {
   const { SMTP_URL, MAIL_FROM, PUBLIC_URL, PORT, LOG_LEVEL } = settings;
-  const log = substitutes.log ?? pino({ level: LOG_LEVEL });
+  const log = substitutes.log ?? createLog(LOG_LEVEL);
   const database = openDatabase(engine ?? (await openEngine(settings, log)), log);
   try {
-    await migrate(database);
+    await database.transaction(migrate);
     return {
       settings,
       database,

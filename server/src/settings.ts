@@ -2,17 +2,39 @@ import { resolve } from 'node:path';
 import * as z from 'zod';
 import { OperatorError } from './errors';
 
+const folder = z.string().transform(path => resolve(path));
+
+function listOf(item: z.ZodType<string, string>): z.ZodType<string[], string | undefined> {
+  return z
+    .string()
+    .default('')
+    .transform(text => text.split(/[\s,]+/).filter(Boolean))
+    .pipe(z.array(item));
+}
+
+const proxyAddress = z.union(
+  [z.literal('loopback'), z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()],
+  'Give "loopback", addresses or ranges such as 10.0.0.0/8',
+);
+const fingerprint = z
+  .string()
+  .toUpperCase()
+  .regex(/^[\dA-F]{2}(:[\dA-F]{2}){31}$/, 'Give SHA-256 fingerprints as keytool prints them');
+
 const environment = z.object({
   PORT: z.coerce.number().int().min(0).max(65535).default(3000),
   HOST: z.string().default('127.0.0.1'),
   PUBLIC_URL: z.url({ protocol: /^https?$/ }).optional(),
-  DATA_DIR: z
-    .string()
-    .default('data')
-    .transform(path => resolve(path)),
+  TRUSTED_PROXIES: listOf(proxyAddress),
+  DATA_DIR: folder.prefault('data'),
   DATABASE_URL: z.string().optional(),
+  BACKUP_DIR: folder.optional(),
+  BACKUPS_KEPT: z.coerce.number().int().min(0).default(7),
   SMTP_URL: z.url({ protocol: /^smtps?$/ }).optional(),
   MAIL_FROM: z.string().default('School HR <no-reply@localhost>'),
+  IOS_APP_IDS: listOf(z.string().regex(/^[A-Z\d]{10}\.[\w.-]+$/, 'Give TEAMID.bundle.id')),
+  ANDROID_APP_ID: z.string().default('com.schoolhr'),
+  ANDROID_CERT_FINGERPRINTS: listOf(fingerprint),
   LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
 });
 
@@ -27,9 +49,12 @@ export function readSettings(variables: NodeJS.ProcessEnv): Settings {
   return parsed.data;
 }
 
-const LOOPBACK = /^(localhost|127(\.\d+){3}|\[?::1\]?)$/;
+export function isLoopback(host: string): boolean {
+  return /^(localhost|127(\.\d+){3}|\[?::1\]?)$/.test(host);
+}
 
 /** True when neither the listening address nor a proxy lets anyone else reach the server. */
-export function isLocalOnly({ HOST, PUBLIC_URL }: Settings): boolean {
-  return LOOPBACK.test(HOST) && (!PUBLIC_URL || LOOPBACK.test(new URL(PUBLIC_URL).hostname));
+export function isLocalOnly({ HOST, PUBLIC_URL, TRUSTED_PROXIES }: Settings): boolean {
+  const publicHost = PUBLIC_URL ? new URL(PUBLIC_URL).hostname : HOST;
+  return isLoopback(HOST) && isLoopback(publicHost) && TRUSTED_PROXIES.length === 0;
 }

@@ -1,8 +1,8 @@
 import { createServer } from 'node:http';
-import { pino } from 'pino';
 import { MINUTE_MS } from '@school-hr/core/rules/dates';
 import { boot, type Substitutes } from '../src/boot';
 import { beginSignIn } from '../src/features/accounts';
+import { createLog } from '../src/log';
 import type { Mail } from '../src/mail/mailer';
 import { serve } from '../src/serve';
 import { readSettings } from '../src/settings';
@@ -18,8 +18,8 @@ export async function startServer(
   let now = new Date('2027-02-01T02:30:00Z');
   const mails: Mail[] = [];
   const faults: Fault[] = [];
-  const log = pino({ level: 'error' });
-  const runtime = await boot(readSettings({ PORT: '0', ...environment }), {
+  const log = createLog('error');
+  const runtime = await boot(readSettings({ PORT: '0', BACKUPS_KEPT: '0', ...environment }), {
     log,
     engine: substitutes.engine ?? (await emptyEngine(log)),
     clock: () => now,
@@ -28,6 +28,7 @@ export async function startServer(
       async send(mail) {
         mails.push(mail);
       },
+      async rehearse() {},
     },
     ...substitutes,
   });

@@ -30,9 +30,21 @@ program
     (await import('./demo')).demoCommand(settings(), options),
   );
 
+program
+  .command('backup <file>')
+  .description('write everything to a file that either database restores')
+  .action(async (file: string) => (await import('./backup')).backupCommand(settings(), file));
+
+program
+  .command('restore <file>')
+  .description('fill an empty database from a backup')
+  .action(async (file: string) => (await import('./backup')).restoreCommand(settings(), file));
+
 try {
   await program.parseAsync();
 } catch (error) {
-  console.error(error instanceof OperatorError || error instanceof Refusal ? error.message : error);
+  const isFromSystem = error instanceof Error && 'syscall' in error;
+  const isExplained = error instanceof OperatorError || error instanceof Refusal || isFromSystem;
+  console.error(isExplained ? (error as Error).message : error);
   process.exit(1);
 }

@@ -7,6 +7,9 @@ import { connectToPostgres } from './postgres';
 import { columnTypes, queryable, type WithClient } from './queryable';
 import type { Queryable } from './sql';
 
+/** How PostgreSQL's codes for a stop, a crash and a start all begin. */
+const SHUTTING_DOWN = '57P';
+
 export interface Database extends Queryable, Pick<Engine, 'listen'> {
   /** Inside it use only `db`: the embedded database has one connection, and this holds it. */
   transaction<T>(run: (db: Queryable) => Promise<T>): Promise<T>;
@@ -30,20 +33,32 @@ export function openDatabase(engine: Engine, log: Logger): Database {
     ...engine.poolConfig,
   });
   const warn = (err: unknown): void => log.warn({ err }, 'No connection to the database');
+  const dropped = new WeakSet<pg.PoolClient>();
   // Without these listeners, a connection that drops would end the process.
-  pool.on('error', warn).on('connect', client => client.on('error', warn));
+  pool.on('error', warn).on('connect', client => client.on('error', () => dropped.add(client)));
+
+  function unavailable(error: unknown): never {
+    warn(error);
+    throw new Refusal(
+      503,
+      'database_unavailable',
+      'The database is not answering. Try again shortly.',
+    );
+  }
 
   const withClient: WithClient = async run => {
-    const client = await pool.connect().catch((error: unknown) => {
-      warn(error);
-      throw new Refusal(
-        503,
-        'database_unavailable',
-        'The database is not answering. Try again shortly.',
-      );
-    });
+    const client = await pool.connect().catch(unavailable);
     try {
       return await run(client);
+    } catch (error) {
+      const isLost =
+        error instanceof pg.DatabaseError
+          ? error.code?.startsWith(SHUTTING_DOWN)
+          : dropped.has(client);
+      if (isLost) {
+        unavailable(error);
+      }
+      throw error;
     } finally {
       client.release();
     }

@@ -12,6 +12,7 @@ import { authorize, type ScopedWork } from '../access/scope';
 import type { Runtime } from '../runtime';
 import { transact } from '../work/work';
 import { readBody } from './body';
+import { countCall } from './callLimit';
 import { parseInput } from './parseInput';
 
 export interface Exchange {
@@ -66,6 +67,7 @@ export function endpoint<R extends Route>(
       if (!signedIn) {
         throw notRegistered(route.path === accountRoutes.me.path ? 404 : 403);
       }
+      countCall(signedIn.actor.userId, signedIn.now);
       const work = authorize(signedIn, action);
       const input = await readInput(route, exchange);
       const run = (within: ScopedWork): Promise<ReplyOf<R>> => handle(within, input, exchange);

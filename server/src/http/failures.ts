@@ -2,6 +2,7 @@ import type { ErrorRequestHandler } from 'express';
 import pg from 'pg';
 import { conflict, Refusal } from '../errors';
 import type { Runtime } from '../runtime';
+import { describeRequest } from './requestLog';
 
 const UNEXPECTED = new Refusal(500, 'unexpected', 'Something went wrong on the server. Try again.');
 const UNREADABLE = new Refusal(400, 'unreadable', 'A value in the request cannot be read.');
@@ -15,6 +16,7 @@ const BY_SQL_STATE: Record<string, Refusal> = {
   '23503': CHANGED_MEANWHILE,
   '23505': CHANGED_MEANWHILE,
   '40': CHANGED_MEANWHILE,
+  '53100': new Refusal(507, 'disk_full', 'The server’s disk is full, so this was not saved.'),
 };
 
 /** Turns whatever a route threw into `{code, message, fields}`. */
@@ -31,15 +33,19 @@ export function answerFailures({ features, log }: Runtime): ErrorRequestHandler 
     if (error instanceof URIError) {
       return UNREADABLE;
     }
-    return error instanceof Refusal ? error : undefined;
+    if (error instanceof Refusal) {
+      return error;
+    }
+    // Express gives a status to its own refusals, such as a range beyond a file's end.
+    const { status = 500 } = error as { status?: number };
+    return status < 500 ? new Refusal(status, 'refused', 'That request cannot be met.') : undefined;
   }
 
   return (err: unknown, request, response, _next) => {
-    const refusal = explain(err);
-    if (!refusal) {
-      log.error({ err, method: request.method, path: request.path }, 'Request failed');
+    const { status, code, message, fields } = explain(err) ?? UNEXPECTED;
+    if (status >= 500) {
+      log.error({ err, ...describeRequest(request), status }, 'Request failed');
     }
-    const { status, code, message, fields } = refusal ?? UNEXPECTED;
-    response.status(status).json({ code, message, fields });
+    response.status(status).type('json').json({ code, message, fields });
   };
 }

@@ -1,4 +1,5 @@
 import { MINUTE_MS, type IsoDate } from '@school-hr/core/rules/dates';
+import { keepNightlyBackup } from '../backup/nightly';
 import { lock, sql, when } from '../db/sql';
 import type { Runtime } from '../runtime';
 import { beginWork, INSTITUTION, transact, type Institution } from '../work/work';
@@ -36,6 +37,7 @@ export function startScheduler(runtime: Runtime): Scheduler {
       });
     }
     doneOn.set(institution.id, day.today);
+    await keepNightlyBackup(runtime);
   }
 
   const catchUp = (only?: string): Promise<void> =>
@@ -53,6 +55,8 @@ export function startScheduler(runtime: Runtime): Scheduler {
   const timers = [
     setInterval(catchUp, DATE_CHECK_MS),
     setInterval(() => enqueue(database.maintain), MAINTENANCE_MS),
+    // For a night on which the backup, or a job before it, failed.
+    setInterval(() => enqueue(() => keepNightlyBackup(runtime)), MAINTENANCE_MS),
   ];
   return {
     catchUp,

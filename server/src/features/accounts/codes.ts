@@ -40,6 +40,8 @@ export async function mailCode(
       subject: `${code} is your School HR sign-in code`,
       text: `Enter ${code} to sign in to School HR. It works once, for ${CODE_MINUTES} minutes.\n\nIf you did not ask for it, ignore this message.`,
     });
+  } else {
+    await mailer.rehearse();
   }
   return id;
 }

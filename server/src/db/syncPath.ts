@@ -1,0 +1,15 @@
+import fs from 'node:fs';
+
+/** Returns once a file, or a folder's list of names, is on the disk. */
+export function syncPath(path: string): void {
+  const isFolder = fs.statSync(path).isDirectory();
+  if (isFolder && process.platform === 'win32') {
+    return; // Windows cannot sync a folder, and journals its entries instead.
+  }
+  const descriptor = fs.openSync(path, isFolder ? 'r' : 'r+');
+  try {
+    fs.fsyncSync(descriptor);
+  } finally {
+    fs.closeSync(descriptor);
+  }
+}
