@@ -38,6 +38,14 @@ export type Tokens = z.infer<typeof tokens>;
 /** The web app asks for the refresh token as an HttpOnly cookie, out of any script's reach. */
 export const delivery = { cookie: z.boolean().optional() };
 
+export const enteredCode = z.object({
+  challengeId: id,
+  code: z
+    .string()
+    .trim()
+    .regex(/^\d{6}$/, 'Enter the six digits'),
+});
+
 export const newInstitution = z.object({
   name: line(),
   timezone: line(64),
@@ -81,14 +89,7 @@ export const accountRoutes = {
     path: '/auth/verify',
     summary: 'Exchange a sign-in code for tokens',
     action: 'open',
-    input: z.object({
-      challengeId: id,
-      code: z
-        .string()
-        .trim()
-        .regex(/^\d{6}$/, 'Enter the six digits'),
-      ...delivery,
-    }),
+    input: enteredCode.extend(delivery),
     output: tokens,
   }),
   enterDemo: route({

@@ -67,7 +67,9 @@ create table sign_ins (
   current_hash text not null,
   previous_hash text,
   created_at timestamptz not null,
-  rotated_at timestamptz not null
+  rotated_at timestamptz not null,
+  -- When a code was last entered on this device after signing in.
+  confirmed_at timestamptz
 );
 create index sign_ins_by_subject on sign_ins (auth_subject);
 
@@ -77,6 +79,29 @@ create table refresh_tokens (
   expires_at timestamptz not null
 );
 create index refresh_tokens_by_sign_in on refresh_tokens (sign_in_id);
+
+create table passkeys (
+  id uuid primary key,
+  institution_id uuid not null references institutions,
+  user_id uuid not null references users on delete cascade,
+  -- Like a sign-in, a passkey holds only while this is still its user's subject.
+  auth_subject uuid not null,
+  credential_id text not null unique,
+  public_key bytea not null,
+  counter bigint not null,
+  name text not null,
+  created_at timestamptz not null,
+  used_at timestamptz
+);
+create index passkeys_by_user on passkeys (user_id);
+
+create table passkey_challenges (
+  id uuid primary key,
+  purpose text not null check (purpose in ('add', 'sign in')),
+  email text not null,
+  challenge text not null,
+  expires_at timestamptz not null
+);
 
 -- No foreign keys: the trail outlives the people and records that it names.
 create table audit_log (
@@ -90,8 +115,10 @@ create table audit_log (
   before jsonb,
   after jsonb,
   by_sole_admin boolean not null,
-  primary key (institution_id, seq)
+  primary key (institution_id, at, seq)
 );
+create index audit_log_by_kind on audit_log (institution_id, split_part(action, '.', 1), at, seq);
+create index audit_log_by_subject on audit_log (subject_id, at, seq);
 
 -- No foreign keys: these rows are written under a lock that must not wait for another.
 create table notifications (

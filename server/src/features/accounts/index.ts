@@ -10,5 +10,8 @@ export { beginSignIn } from './signIns';
 export const accounts: Feature = {
   endpoints,
   dailyJobs: [forgetExpired],
-  constraints: { users_email_key: conflict('That e-mail address is already in use.', 'email') },
+  constraints: {
+    users_email_key: conflict('That e-mail address is already in use.', 'email'),
+    passkeys_credential_id_key: conflict('That passkey has already been added.'),
+  },
 };

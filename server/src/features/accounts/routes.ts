@@ -1,8 +1,13 @@
 import { accountRoutes } from '@school-hr/core/contract/accounts';
+import { deviceRoutes } from '@school-hr/core/contract/devices';
+import { passkeyRoutes } from '@school-hr/core/contract/passkeys';
 import { notFound } from '../../errors';
 import { endpoint, openEndpoint, type Endpoint } from '../../http/endpoint';
 import { mailCode, redeemCode } from './codes';
 import { clearCookie, deliver, presentedToken, signInAs } from './delivery';
+import { confirmDevice, endDevice, endOtherDevices, listDevices } from './devices';
+import { addPasskey, listPasskeys, removePasskey, startAddingPasskey } from './passkeys';
+import { redeemPasskey, startPasskeySignIn } from './passkeySignIn';
 import { readProfile } from './profile';
 import { hasInstitution, setUpFromLink } from './setup';
 import { endSignIn, rotate } from './signIns';
@@ -38,4 +43,20 @@ export const endpoints: Endpoint[] = [
     return {};
   }),
   endpoint(accountRoutes.me, readProfile),
+
+  openEndpoint(passkeyRoutes.startSignIn, ({ runtime, request }, { email }) =>
+    startPasskeySignIn(runtime, email, request.ip ?? ''),
+  ),
+  openEndpoint(passkeyRoutes.signIn, async (exchange, input) =>
+    signInAs(exchange, await redeemPasskey(exchange.runtime, input), input),
+  ),
+  endpoint(passkeyRoutes.list, listPasskeys),
+  endpoint(passkeyRoutes.startAdding, startAddingPasskey),
+  endpoint(passkeyRoutes.add, addPasskey),
+  endpoint(passkeyRoutes.remove, removePasskey),
+
+  endpoint(deviceRoutes.list, listDevices),
+  endpoint(deviceRoutes.confirm, confirmDevice, { transaction: false }),
+  endpoint(deviceRoutes.endOthers, endOtherDevices),
+  endpoint(deviceRoutes.end, endDevice),
 ];
