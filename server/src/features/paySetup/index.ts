@@ -1,3 +1,17 @@
+import { conflict } from '../../errors';
 import type { Feature } from '../../feature';
+import { endpoints } from './routes';
 
-export const paySetup: Feature = { endpoints: [] };
+export { bankChangedSince, bankDetailsOf, saveBankDetails } from './bank';
+export { payRuleDeleted, paySetupChanged } from './events';
+export { openingPayOf, setOpeningPay } from './opening';
+export { loadPayPolicy } from './policy';
+export { openAdvancesOf, recordRecoveries } from './recoveries';
+export { loadPayRules } from './ruleBook';
+
+export const paySetup: Feature = {
+  endpoints,
+  constraints: {
+    recovery_within_advance: conflict('More than that has already been recovered.', 'amount'),
+  },
+};

@@ -1,0 +1,16 @@
+import type { IsoMonth } from '@school-hr/core/rules/dates';
+import { DomainEvent } from '../../work/events';
+
+/** Pay for these months may now come out otherwise. With neither people nor a branch, everyone's may. */
+export const paySetupChanged = new DomainEvent<{
+  employeeIds: string[] | null;
+  branchId: string | null;
+  firstMonth: IsoMonth;
+  lastMonth: IsoMonth | null;
+}>();
+
+export const payRuleDeleted = new DomainEvent<{
+  id: string;
+  employeeId: string | null;
+  firstMonth: IsoMonth;
+}>();
