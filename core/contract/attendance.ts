@@ -1,5 +1,16 @@
 import * as z from 'zod';
-import { id, nothing, numberBetween, pageOf, paging, point, prose, share } from './fields';
+import {
+  byId,
+  date,
+  id,
+  month,
+  nothing,
+  numberBetween,
+  pageOf,
+  paging,
+  point,
+  share,
+} from './fields';
 import { route } from './route';
 
 export const attendanceStatus = z.enum([
@@ -21,11 +32,18 @@ export const attendanceRecord = z.object({
   /** The same two instants on the institution's clock. */
   checkInTime: z.string().nullable(),
   checkOutTime: z.string().nullable(),
+  /** Times that a correction put beside the original ones. */
+  correctedInTime: z.string().nullable(),
+  correctedOutTime: z.string().nullable(),
+  /** From arriving to leaving, by the corrected times where there are any. */
+  minutes: z.number().nullable(),
   inLat: z.number().nullable(),
   inLng: z.number().nullable(),
   distanceM: z.number().nullable(),
   status: attendanceStatus,
   corrected: z.boolean(),
+  /** An absence that costs nothing until an admin confirms it. */
+  held: z.boolean(),
 });
 export type AttendanceRecord = z.infer<typeof attendanceRecord>;
 
@@ -42,47 +60,84 @@ const attempt = reading.extend({
 });
 export type Attempt = z.infer<typeof attempt>;
 
-const myDay = z.object({
+/** A date as a calendar shows it: finer than a status, and known without a record too. */
+export const dayState = z.enum([...attendanceStatus.options, 'held', 'excused', 'off']);
+export type DayState = z.infer<typeof dayState>;
+
+const attendanceDay = z.object({
   date: z.string(),
+  /** Null for a working day with nothing to say yet, and outside the employment. */
+  state: dayState.nullable(),
   record: attendanceRecord.nullable(),
-  correctionPending: z.boolean(),
   due: share,
   dayName: z.string().nullable(),
-  onLeave: z.boolean(),
+  leave: z.enum(['first', 'second', 'whole']).nullable(),
   workStart: z.string(),
   checkInRequired: z.boolean(),
-  campus: z.object({ ...point, radiusM: z.number(), graceMin: z.number() }),
+  correctionPending: z.boolean(),
+});
+export type AttendanceDay = z.infer<typeof attendanceDay>;
+
+const campus = z.object({ ...point, radiusM: z.number(), graceMin: z.number() });
+
+const myDay = attendanceDay.extend({
+  /** The institution's clock when this was read. */
+  time: z.string(),
+  campus,
+  week: z.array(attendanceDay),
+  nextHoliday: z.object({ name: z.string(), start: z.string(), end: z.string() }).nullable(),
+  /** Recent absences and outside check-ins that no admin has ruled on, newest first. */
+  unsettled: z.array(attendanceDay),
 });
 export type MyDay = z.infer<typeof myDay>;
 
-/** Where someone stands today, counted live. `exempt` people are not asked to check in. */
-export const STANDINGS = [
-  'present',
-  'late',
-  'outside',
-  'on_leave',
-  'absent',
-  'off',
-  'exempt',
-] as const;
-export type Standing = (typeof STANDINGS)[number];
-
-const boardRow = z.object({
-  id: z.string(),
-  name: z.string(),
-  code: z.string(),
-  designation: z.string(),
-  standing: z.enum(STANDINGS),
-  checkInTime: z.string().nullable(),
-  distanceM: z.number().nullable(),
+/** In days, but for `minutes`. `present` includes the late; `absent` leaves out the held. */
+export const monthTotals = z.object({
+  present: z.number(),
+  late: z.number(),
+  outside: z.number(),
+  absent: z.number(),
+  held: z.number(),
+  onLeave: z.number(),
+  minutes: z.number(),
 });
-export type BoardRow = z.infer<typeof boardRow>;
+export type MonthTotals = z.infer<typeof monthTotals>;
+
+const attendanceMonth = z.object({
+  employeeName: z.string(),
+  days: z.array(attendanceDay),
+  totals: monthTotals,
+});
+export type AttendanceMonth = z.infer<typeof attendanceMonth>;
+
+const dayEvent = z.object({
+  kind: z.enum(['in', 'out', 'requested', 'approved', 'rejected', 'cancelled', 'marked']),
+  date: z.string(),
+  time: z.string(),
+  title: z.string(),
+  note: z.string().nullable(),
+});
+export type DayEvent = z.infer<typeof dayEvent>;
+
+export const dayDetail = attendanceDay.extend({
+  employeeId: z.string(),
+  employeeName: z.string(),
+  campus,
+  /** What happened to the day, oldest first. */
+  history: z.array(dayEvent),
+  pendingCorrectionId: z.string().nullable(),
+  mayRequest: z.boolean(),
+  mayMark: z.boolean(),
+});
+export type DayDetail = z.infer<typeof dayDetail>;
+
+const employeeId = id.optional();
 
 export const attendanceRoutes = {
   myDay: route({
     method: 'GET',
     path: '/attendance/today',
-    summary: 'The user’s own day so far',
+    summary: 'The user’s own day and week so far',
     action: 'work.own',
     input: nothing,
     output: myDay,
@@ -103,17 +158,36 @@ export const attendanceRoutes = {
     input: attempt,
     output: attendanceRecord,
   }),
-  board: route({
+  list: route({
     method: 'GET',
-    path: '/attendance/board',
-    summary: 'Where each employee stands today; `present` includes the late',
-    action: 'attendance.manage',
-    input: z.object({
-      q: prose(120).optional(),
-      branchId: id.optional(),
-      standing: z.enum(STANDINGS).optional(),
-      ...paging,
-    }),
-    output: pageOf(boardRow),
+    path: '/attendance',
+    summary: 'A month’s records of one employee, by default the user',
+    action: 'attendance.read',
+    input: z.object({ month, employeeId, ...paging }),
+    output: pageOf(attendanceRecord),
+  }),
+  month: route({
+    method: 'GET',
+    path: '/attendance/month',
+    summary: 'Every date of an employee’s month, with totals',
+    action: 'attendance.read',
+    input: z.object({ month, employeeId }),
+    output: attendanceMonth,
+  }),
+  day: route({
+    method: 'GET',
+    path: '/attendance/day',
+    summary: 'One day of an employee, with what changed it',
+    action: 'attendance.read',
+    input: z.object({ date, employeeId }),
+    output: dayDetail,
+  }),
+  dayOf: route({
+    method: 'GET',
+    path: '/attendance/day-of/:id',
+    summary: 'Whose day a record or a correction is about, and its date',
+    action: 'attendance.read',
+    input: byId,
+    output: z.object({ employeeId: z.string(), date: z.string() }),
   }),
 };

@@ -4,8 +4,15 @@ import { defineCommand } from './commands';
 import { defineList, defineQuery } from './queries';
 
 export const useMyDay = defineQuery(attendanceRoutes.myDay, 'always');
-export const useBoard = defineList(attendanceRoutes.board, 'always');
+export const useAttendanceMonth = defineQuery(attendanceRoutes.month, 'always');
+export const useAttendanceDay = defineQuery(attendanceRoutes.day, 'always');
+export const useDayOf = defineQuery(attendanceRoutes.dayOf, 'never');
+export const useCorrections = defineList(correctionRoutes.list, 'always');
+export const useCorrection = defineQuery(correctionRoutes.get, 'always');
 
 export const checkIn = defineCommand(attendanceRoutes.checkIn);
 export const checkOut = defineCommand(attendanceRoutes.checkOut);
 export const requestCorrection = defineCommand(correctionRoutes.request);
+export const approveCorrection = defineCommand(correctionRoutes.approve);
+export const rejectCorrection = defineCommand(correctionRoutes.reject);
+export const cancelCorrection = defineCommand(correctionRoutes.cancel);

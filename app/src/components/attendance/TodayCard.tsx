@@ -11,12 +11,9 @@ import Text from '../common/Text';
 import { describeArrival } from './CheckInResult';
 import { STANDING_LOOKS } from './standings';
 
-function lookOf({ record, onLeave, due, dayName, checkInRequired }: MyDay): Required<BadgeLook> {
+function lookOf({ record, due, dayName, checkInRequired }: MyDay): Required<BadgeLook> {
   if (record) {
     return STANDING_LOOKS[record.status];
-  }
-  if (onLeave) {
-    return STANDING_LOOKS.on_leave;
   }
   if (due === 0) {
     return { ...STANDING_LOOKS.off, label: dayName ?? STANDING_LOOKS.off.label };

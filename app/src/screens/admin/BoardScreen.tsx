@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { STANDINGS, type Standing } from '@school-hr/core/contract/attendance';
+import { STANDINGS, type Standing } from '@school-hr/core/contract/register';
 import { STANDING_LOOKS } from '../../components/attendance/standings';
 import BranchFilter from '../../components/calendar/BranchFilter';
 import Avatar from '../../components/common/Avatar';
@@ -10,7 +10,7 @@ import Pills from '../../components/common/Pills';
 import Screen from '../../components/common/Screen';
 import SearchBox from '../../components/common/SearchBox';
 import { go, useSetParams } from '../../navigation/go';
-import { useBoard } from '../../services/attendance';
+import { useBoard } from '../../services/register';
 
 interface Params {
   q?: string;

@@ -1,9 +1,9 @@
 import {
   STANDINGS,
-  type attendanceRoutes,
+  type registerRoutes,
   type BoardRow,
   type Standing,
-} from '@school-hr/core/contract/attendance';
+} from '@school-hr/core/contract/register';
 import type { Page } from '@school-hr/core/contract/fields';
 import type { InputOf } from '@school-hr/core/contract/route';
 import { usersInView, type ScopedWork } from '../../access/scope';
@@ -13,6 +13,7 @@ import { sql, when, type Sql } from '../../db/sql';
 import { showTime } from '../../work/localise';
 import { dueOn, loadCalendar } from '../calendar';
 import { EMPLOYEES } from '../people';
+import type { RecordRow } from './records';
 
 /** Today's staff and where each stands. The counts and the lists behind them share it. */
 async function todaysStaff(
@@ -24,17 +25,12 @@ async function todaysStaff(
   return {
     from: sql`${EMPLOYEES}
       join postings p on p.employee_id = e.id and ${today} between p.starts_on and p.ends_on
-      left join attendance a on a.employee_id = e.id and a.institution_id = ${institution.id} and a.date = ${today}
-      left join (
-        select employee_id, count(*) / 2.0 as days from leave_days
-        where institution_id = ${institution.id} and date = ${today} group by employee_id
-      ) l on l.employee_id = e.id`,
+      left join attendance a on a.employee_id = e.id and a.institution_id = ${institution.id} and a.date = ${today}`,
     where: sql`${await usersInView(work, branchId)}
       and (a.id is not null or (e.join_date <= ${today} and u.active_until >= ${today}))`,
     standing: sql`case
       when a.status <> 'holiday' then a.status
       when a.status = 'holiday' or ${due} = 0 then 'off'
-      when l.days > 0 then 'on_leave'
       when p.check_in_required then 'absent'
       else 'exempt' end`,
   };
@@ -54,14 +50,17 @@ export async function countStandings(
 
 export async function listBoard(
   work: ScopedWork,
-  input: InputOf<typeof attendanceRoutes.board>,
+  input: InputOf<typeof registerRoutes.board>,
 ): Promise<Page<BoardRow>> {
   const { from, where, standing } = await todaysStaff(work, input.branchId);
   const wanted = input.standing === 'present' ? ['present', 'late'] : [input.standing];
-  const page = await fetchPage<Omit<BoardRow, 'checkInTime'> & { checkIn: string | null }>(
+  const page = await fetchPage<
+    Omit<BoardRow, `${string}Time`> & Pick<RecordRow, 'checkIn' | 'checkOut'>
+  >(
     work.db,
     {
-      select: sql`e.id, u.name, e.code, e.designation, ${standing} as standing, a.check_in, a.distance_m`,
+      select: sql`e.id, u.name, e.code, e.designation, ${standing} as standing,
+        a.id is not null as has_record, a.check_in, a.check_out, a.distance_m`,
       from,
       where: sql`${where} ${when(input.standing, sql`and ${standing} = any(${wanted})`)}
         ${andMatches('e.search_text', input.q)}`,
@@ -69,5 +68,9 @@ export async function listBoard(
     },
     input,
   );
-  return mapPage(page, row => ({ ...row, checkInTime: showTime(work, row.checkIn) }));
+  return mapPage(page, row => ({
+    ...row,
+    checkInTime: showTime(work, row.checkIn),
+    checkOutTime: showTime(work, row.checkOut),
+  }));
 }

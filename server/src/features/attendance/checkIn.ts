@@ -1,83 +1,104 @@
 import { randomUUID } from 'node:crypto';
 import type { Attempt, AttendanceRecord, Reading } from '@school-hr/core/contract/attendance';
 import { judgeCheckIn } from '@school-hr/core/rules/checkIn';
+import { judgeDay } from '@school-hr/core/rules/dayStatus';
 import { distanceBetween, readingFault } from '@school-hr/core/rules/geofence';
 import { ownEmployeeId, type ScopedWork } from '../../access/scope';
 import { sql } from '../../db/sql';
 import { conflict, Refusal } from '../../errors';
 import { withAudit } from '../../work/audit';
-import { planDay } from './dayPlan';
-import { findRecord, presentRecord, RECORD_COLUMNS, type RecordRow } from './records';
+import { loadDay } from './days';
+import { presentRecord, RECORD_COLUMNS, type RecordRow } from './records';
 
 const READING_FAULTS = {
   weak: 'Weak location, retry',
   mocked: 'This position comes from a mock location app. Switch it off and retry.',
 };
 
-function assertTrustworthy(reading: Reading): void {
+export function assertTrustworthy(reading: Reading): void {
   const fault = readingFault(reading);
   if (fault) {
     throw new Refusal(422, `${fault}_location`, READING_FAULTS[fault]);
   }
 }
 
-export async function checkIn(work: ScopedWork, attempt: Attempt): Promise<AttendanceRecord> {
+/** One read and one write, under no lock. Nothing is written if the day changed between them. */
+async function tryCheckIn(work: ScopedWork, attempt: Attempt): Promise<RecordRow | undefined> {
   const employeeId = ownEmployeeId(work);
-  assertTrustworthy(attempt);
-  const plan = await planDay(work, employeeId, work.today);
-  const distanceM = distanceBetween(attempt, plan.terms);
-  const judged = judgeCheckIn(work.time, distanceM, plan);
-  const status = plan.onLeave ? 'on_leave' : judged;
-  const id = attempt.id ?? randomUUID();
-
-  const insert = sql`
-    insert into attendance (id, institution_id, employee_id, date, status, judged_status, check_in,
-      in_lat, in_lng, in_accuracy_m, in_device_time, distance_m)
-    values (${id}, ${work.institution.id}, ${employeeId}, ${work.today}, ${status}, ${judged}, ${work.now},
-      ${attempt.lat}, ${attempt.lng}, ${attempt.accuracyM}, ${attempt.deviceTime}, ${distanceM})
-    on conflict do nothing
-    returning ${RECORD_COLUMNS}`;
-  const entry = {
-    action: 'attendance.checked_in',
-    recordId: id,
-    subjectId: work.actor.userId,
-    after: { status, distanceM },
-  };
-  const row =
-    (await work.db.first<RecordRow>(withAudit(work, insert, entry))) ??
-    (await findRecord(work, employeeId, work.today));
-  if (row?.id !== id) {
-    throw conflict('You have already checked in today.');
+  const day = await loadDay(work, employeeId, work.today);
+  const { record } = day;
+  if (record?.checkIn) {
+    if (record.inAttemptId !== attempt.id) {
+      throw conflict('You have already checked in today.');
+    }
+    return record;
   }
-  return presentRecord(work, row);
+
+  const attemptId = attempt.id ?? randomUUID();
+  const distanceM = distanceBetween(attempt, day.terms);
+  const judged = judgeCheckIn(work.time, distanceM, day);
+  const arrival = { time: work.time, wasOutside: judged === 'outside' };
+  const { status, atStake } = judgeDay({ ...day, arrival });
+  const columns = sql`status, held, judged_status, check_in, in_attempt_id,
+    in_lat, in_lng, in_accuracy_m, in_device_time, distance_m`;
+  const values = sql`${status}, false, ${judged}, ${work.now}, ${attemptId},
+    ${attempt.lat}, ${attempt.lng}, ${attempt.accuracyM}, ${attempt.deviceTime}, ${distanceM}`;
+  // Leave or an admin may have made the day's record before the person arrived.
+  const write = record
+    ? sql`update attendance a set (${columns}) = (${values})
+        where id = ${record.id} and check_in is null
+          and at_stake = ${record.atStake} and ruling is not distinct from ${record.ruling}`
+    : sql`insert into attendance as a
+          (id, institution_id, employee_id, date, branch_id, leave_days, at_stake, ${columns})
+        values (${attemptId}, ${work.institution.id}, ${employeeId}, ${work.today}, ${day.branchId},
+          ${day.leaveDays}, ${atStake}, ${values})
+        on conflict do nothing`;
+  return work.db.first<RecordRow>(
+    withAudit(work, sql`${write} returning ${RECORD_COLUMNS}`, {
+      action: 'attendance.checked_in',
+      recordId: record?.id ?? attemptId,
+      subjectId: work.actor.userId,
+      after: { status, distanceM },
+    }),
+  );
+}
+
+export async function checkIn(work: ScopedWork, attempt: Attempt): Promise<AttendanceRecord> {
+  assertTrustworthy(attempt);
+  const record = (await tryCheckIn(work, attempt)) ?? (await tryCheckIn(work, attempt));
+  if (!record) {
+    throw conflict('That id belongs to another check-in.');
+  }
+  return presentRecord(work, record);
 }
 
 export async function checkOut(work: ScopedWork, attempt: Attempt): Promise<AttendanceRecord> {
   const employeeId = ownEmployeeId(work);
   assertTrustworthy(attempt);
-  const record = await findRecord(work, employeeId, work.today);
+  const { record, terms } = await loadDay(work, employeeId, work.today);
   if (!record?.checkIn) {
     throw conflict('Check in before you check out.');
   }
-  const { terms } = await planDay(work, employeeId, work.today);
-  const distanceM = distanceBetween(attempt, terms);
-  const attemptId = attempt.id ?? randomUUID();
+  if (record.checkOut) {
+    if (record.outAttemptId !== attempt.id) {
+      throw conflict('You have already checked out today.');
+    }
+    return presentRecord(work, record);
+  }
 
+  const distanceM = distanceBetween(attempt, terms);
   const update = sql`
-    update attendance set check_out = ${work.now}, out_attempt_id = ${attemptId}, out_distance_m = ${distanceM}
+    update attendance a
+    set check_out = ${work.now}, out_attempt_id = ${attempt.id}, out_distance_m = ${distanceM}
     where id = ${record.id} and check_out is null
     returning ${RECORD_COLUMNS}`;
-  const entry = {
-    action: 'attendance.checked_out',
-    recordId: record.id,
-    subjectId: work.actor.userId,
-    after: { distanceM },
-  };
-  const row =
-    (await work.db.first<RecordRow>(withAudit(work, update, entry))) ??
-    (await findRecord(work, employeeId, work.today));
-  if (row?.outAttemptId !== attemptId) {
-    throw conflict('You have already checked out today.');
-  }
-  return presentRecord(work, row);
+  const written = await work.db.first<RecordRow>(
+    withAudit(work, update, {
+      action: 'attendance.checked_out',
+      recordId: record.id,
+      subjectId: work.actor.userId,
+      after: { distanceM },
+    }),
+  );
+  return written ? presentRecord(work, written) : checkOut(work, attempt);
 }

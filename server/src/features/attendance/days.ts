@@ -1,0 +1,105 @@
+import {
+  termsOn,
+  workDay,
+  type BranchTerms,
+  type Week,
+  type WorkDay,
+} from '@school-hr/core/rules/calendar';
+import type { ClockTime, IsoDate } from '@school-hr/core/rules/dates';
+import type { DayFacts } from '@school-hr/core/rules/dayStatus';
+import { sql, type Sql } from '../../db/sql';
+import { notFound } from '../../errors';
+import { showTime } from '../../work/localise';
+import type { Work } from '../../work/work';
+import { loadCalendar } from '../calendar';
+import { RECORD_COLUMNS, type RecordRow } from './records';
+
+/** One employee on one date: the facts as they are now, and the record as it was last written. */
+export interface Day extends DayFacts {
+  employeeId: string;
+  userId: string;
+  date: IsoDate;
+  branchId: string;
+  terms: BranchTerms;
+  workDay: WorkDay;
+  ruledOutTime: ClockTime | null;
+  record: RecordRow | null;
+}
+
+/** The record's columns are all null where there is no record. */
+interface DayRow extends RecordRow, Pick<Day, 'userId' | 'isEmployed' | 'checkInRequired'> {
+  forEmployee: string;
+  forDate: IsoDate;
+  postedTo: string;
+  week: Week | null;
+  ownStart: ClockTime | null;
+  leaveHalves: string[];
+  isClosed: boolean;
+  isInDoubt: boolean;
+}
+
+export function lastClosed({ institution }: Work): Sql {
+  return sql`(select max(date) from closed_days where institution_id = ${institution.id})`;
+}
+
+/** Loads, in one statement, the days that `wanted` selects as pairs of employee and date. */
+export async function loadDays(work: Work, wanted: Sql): Promise<Day[]> {
+  const calendar = await loadCalendar(work);
+  // `offset 0` keeps each look-up on its index, however many days the planner expects.
+  const rows = await work.db.all<DayRow>(sql`
+    select ${RECORD_COLUMNS}, d.employee_id as for_employee, d.date as for_date, e.user_id,
+      p.branch_id as posted_to, p.week, p.work_start as own_start,
+      d.date between e.join_date and coalesce(e.exit_date, d.date) as is_employed,
+      p.check_in_required and d.date <= u.active_until as check_in_required,
+      coalesce(d.date <= ${lastClosed(work)}, false) and d.date > e.entered_on as is_closed,
+      coalesce(c.held, false) or coalesce(d.date < u.first_sign_in_on, true) as is_in_doubt,
+      array(select half from leave_days where employee_id = d.employee_id and date = d.date) as leave_halves
+    from (${wanted}) as d (employee_id, date)
+      join employees e on e.id = d.employee_id
+      join users u on u.id = e.user_id
+      join postings p on p.employee_id = d.employee_id and d.date between p.starts_on and p.ends_on
+      left join closed_days c
+        on c.institution_id = ${work.institution.id} and c.date = d.date and c.branch_id = p.branch_id
+      left join lateral (
+        select * from attendance where employee_id = d.employee_id and date = d.date offset 0
+      ) a on true
+    order by d.date`);
+
+  return rows.map(row => {
+    const { forDate: date, postedTo: branchId, isEmployed } = row;
+    const time = showTime(work, row.checkIn);
+    return {
+      employeeId: row.forEmployee,
+      userId: row.userId,
+      date,
+      branchId,
+      terms: termsOn(calendar, branchId, date),
+      workDay: workDay(calendar, { branchId, week: row.week }, date),
+      ownStart: row.ownStart,
+      isEmployed,
+      checkInRequired: row.checkInRequired,
+      leaveDays: isEmployed ? row.leaveHalves.length / 2 : 0,
+      firstHalfOnLeave: row.leaveHalves.includes('first'),
+      isClosed: row.isClosed,
+      isInDoubt: row.isInDoubt,
+      arrival: time ? { time, wasOutside: row.judgedStatus === 'outside' } : null,
+      ruling: row.ruling,
+      ruledInTime: showTime(work, row.ruledIn),
+      ruledOutTime: showTime(work, row.ruledOut),
+      record: row.id ? row : null,
+    };
+  });
+}
+
+/** For `loadDays`: each of these employees on each of these dates. */
+export function everyPair(employeeIds: readonly string[], dates: readonly IsoDate[]): Sql {
+  return sql`select * from unnest(${employeeIds}::uuid[]) as employee, unnest(${dates}::date[]) as day`;
+}
+
+export async function loadDay(work: Work, employeeId: string, date: IsoDate): Promise<Day> {
+  const [day] = await loadDays(work, sql`select ${employeeId}::uuid, ${date}::date`);
+  if (!day) {
+    throw notFound('employee');
+  }
+  return day;
+}
