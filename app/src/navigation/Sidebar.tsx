@@ -1,4 +1,3 @@
-import { StackActions } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
 import Logo from '../components/common/Logo';
@@ -7,18 +6,8 @@ import Row from '../components/common/Row';
 import Text from '../components/common/Text';
 import { useProfile } from '../store/profile';
 import { SPACE, themed, useIsWide, WIDTH } from '../theme';
-import { go, navigator } from './go';
-import type { ScreenName } from './screens';
 import { menuFor, TABS } from './tabs';
-
-/** Returns to a screen that is already open, so that the stack cannot grow without end. */
-function visit(name: ScreenName): void {
-  if (navigator.getRootState()?.routes.some(route => route.name === name)) {
-    navigator.dispatch(StackActions.popTo(name));
-  } else {
-    go(name);
-  }
-}
+import { visit } from './visit';
 
 /** `trail` names the open screens, the one in front last. */
 export default function Sidebar({ trail }: { trail: readonly string[] }): ReactElement | null {

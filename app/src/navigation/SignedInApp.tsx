@@ -12,6 +12,7 @@ import { useMemo, type ReactElement, type ReactNode } from 'react';
 import type { Role } from '@school-hr/core/contract/actions';
 import Row from '../components/common/Row';
 import Stack from '../components/common/Stack';
+import { useLiveNotifications } from '../components/notifications/useLiveNotifications';
 import { useProfile } from '../store/profile';
 import { usePalette } from '../theme';
 import { navigator, TABS_ROUTE } from './go';
@@ -81,6 +82,7 @@ export default function SignedInApp(): ReactElement {
   const { page, scheme } = usePalette();
   const linking = useMemo(() => linkingFor(role), [role]);
   useStayCurrent();
+  useLiveNotifications();
   return (
     <NavigationContainer
       ref={navigator}

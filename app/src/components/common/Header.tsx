@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { goBack } from '../../navigation/go';
 import { useProfile } from '../../store/profile';
 import { SPACE, TARGET, themed, useIsWide } from '../../theme';
+import Bell from '../notifications/Bell';
 import AccountMenu from '../shared/AccountMenu';
 import IconButton from './IconButton';
 import Logo from './Logo';
@@ -42,6 +43,7 @@ export default function Header({ title, actions, isTab }: Props): ReactElement {
       </Stack>
       <Row gap="none" style={styles.actions}>
         {actions}
+        {hasAccount && <Bell />}
         {hasAccount && <AccountMenu />}
       </Row>
     </Row>

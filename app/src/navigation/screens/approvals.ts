@@ -5,4 +5,8 @@ export const approvalScreens = {
     path: 'approvals',
     allow: 'leave.manage',
   }),
+  Notifications: screen(() => import('../../screens/shared/NotificationCenterScreen'), {
+    path: 'notifications',
+    allow: 'account.use',
+  }),
 };
