@@ -89,3 +89,26 @@ test('9. Branch limits: a link to another branch’s employee is denied', async 
   await expect(seen(page, 'Access denied')).toBeVisible();
   await expect(page.getByText(elsewhere.name)).toHaveCount(0);
 });
+
+test('11. Student notices: a notice to teachers is not listed', async ({ school, signIn }) => {
+  const email = uniqueEmail();
+  await school.admin.post('/students', {
+    name: 'Ishaan',
+    rollNo: '1',
+    className: '7A',
+    branchId: school.branch.id,
+    email,
+  });
+  await school.admin.post('/notices', {
+    title: 'Staff meeting',
+    body: 'At three.',
+    audience: 'teachers',
+  });
+  await school.admin.post('/notices', { title: 'Sports day', body: 'On Friday.', audience: 'all' });
+  const page = await signIn({ email });
+
+  await openTab(page, 'Notices');
+
+  await expect(seen(page, 'Sports day')).toBeVisible();
+  await expect(page.getByText('Staff meeting')).toHaveCount(0);
+});

@@ -1,4 +1,8 @@
 import type { Action, Reach, Role } from '@school-hr/core/contract/actions';
+import { sql } from '../db/sql';
+
+/** A condition on `users u`. */
+export const IS_STUDENT = sql`(u.role = 'student')`;
 
 type Grant = Partial<Record<Role, Reach>>;
 
