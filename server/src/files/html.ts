@@ -71,9 +71,9 @@ function table(block: TableBlock): Markup {
 function draw(block: Block): Markup {
   switch (block.kind) {
     case 'facts':
-      return tags`<dl>${block.facts.map(({ label, value }) =>
-        value ? tags`<div><dt>${label}</dt><dd>${value}</dd></div>` : '',
-      )}</dl>`;
+      return tags`<section>${block.title && tags`<h2>${block.title}</h2>`}<dl>${block.facts.map(
+        ({ label, value }) => (value ? tags`<div><dt>${label}</dt><dd>${value}</dd></div>` : ''),
+      )}</dl></section>`;
     case 'table':
       return table(block);
     case 'figure':

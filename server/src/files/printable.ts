@@ -16,6 +16,7 @@ export type Block = FactsBlock | TableBlock | FigureBlock | TextBlock;
 /** Labelled values in a grid. One without a value is left out. */
 export interface FactsBlock {
   kind: 'facts';
+  title?: string;
   facts: readonly { label: string; value?: string | null }[];
 }
 

@@ -1,3 +1,5 @@
 import type { Feature } from '../../feature';
+import { endpoints } from './routes';
+import { keepUsedRules } from './usedRules';
 
-export const payslips: Feature = { endpoints: [] };
+export const payslips: Feature = { endpoints, listeners: [keepUsedRules] };

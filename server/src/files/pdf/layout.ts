@@ -44,10 +44,16 @@ function facts(pdf: Pdf, block: FactsBlock, page: Span): Strip[] {
       const cell = cellOf(page, (index % FACTS_PER_ROW) / FACTS_PER_ROW, 1 / FACTS_PER_ROW);
       return [...paragraph(pdf, label, cell, SMALL), ...paragraph(pdf, value ?? '', cell, STRONG)];
     });
+  const title = block.title
+    ? [...paragraph(pdf, block.title, cellOf(page, 0, 1), STRONG), gap(3)]
+    : [];
   return cells.flatMap((_, index) =>
     index % FACTS_PER_ROW
       ? []
-      : unbroken([gap(index ? 6 : 0), ...abreast(cells.slice(index, index + FACTS_PER_ROW))]),
+      : unbroken([
+          index ? gap(6) : together(title),
+          ...abreast(cells.slice(index, index + FACTS_PER_ROW)),
+        ]),
   );
 }
 
