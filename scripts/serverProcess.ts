@@ -8,17 +8,19 @@ export interface ServerProcess {
   startMs: number;
   /** All that it has printed. */
   output(): string;
-  stop(signal?: NodeJS.Signals): Promise<void>;
+  /** Answers with the exit code. */
+  stop(signal?: NodeJS.Signals): Promise<number | null>;
 }
 
 /** Runs a Node program, by default the built server, on a free loopback port until it says "ready". */
 export async function startProcess(
   settings: NodeJS.ProcessEnv,
   args: string[] = ['bin/school-hr.js', 'serve'],
+  cwd?: string,
 ): Promise<ServerProcess> {
   const PORT = settings.PORT ?? String(await freePort());
   const began = performance.now();
-  const child = spawn(process.execPath, args, { env: { ...settings, PORT } });
+  const child = spawn(process.execPath, args, { cwd, env: { ...settings, PORT } });
   const exited = once(child, 'close');
   let output = '';
   await new Promise<void>((resolve, reject) => {
@@ -33,7 +35,7 @@ export async function startProcess(
     output: () => output,
     async stop(signal) {
       child.kill(signal);
-      await exited;
+      return (await exited)[0];
     },
   };
 }

@@ -32,6 +32,11 @@ export class RateLimit {
     }
   }
 
+  /** Takes back a hit that came to nothing. */
+  async refund(db: Queryable, key: string): Promise<void> {
+    await db.run(sql`update rate_limits set hits = hits - 1 where key = ${`${this.name}:${key}`}`);
+  }
+
   async forget(db: Queryable, key: string): Promise<void> {
     await db.run(sql`delete from rate_limits where key = ${`${this.name}:${key}`}`);
   }

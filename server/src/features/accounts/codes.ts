@@ -34,14 +34,18 @@ export async function mailCode(
 
   // Past the limit a stranger's mail is dropped in silence: a refusal would show who is registered.
   const registered = await db.first(sql`select 1 from users where email = ${email}`);
-  if (registered || (await strangersPerAddress.allows(db, networkAddress, now))) {
-    await mailer.send({
-      to: email,
-      subject: `${code} is your School HR sign-in code`,
-      text: `Enter ${code} to sign in to School HR. It works once, for ${CODE_MINUTES} minutes.\n\nIf you did not ask for it, ignore this message.`,
-    });
-  } else {
-    await mailer.rehearse();
+  const isMailed = registered || (await strangersPerAddress.allows(db, networkAddress, now));
+  const mail = {
+    to: email,
+    subject: `${code} is your School HR sign-in code`,
+    text: `Enter ${code} to sign in to School HR. It works once, for ${CODE_MINUTES} minutes.\n\nIf you did not ask for it, ignore this message.`,
+  };
+  try {
+    await (isMailed ? mailer.send(mail) : mailer.rehearse());
+  } catch (error) {
+    // Those who kept trying while mail was down can sign in as soon as it is back.
+    await codesPerEmail.refund(db, email);
+    throw error;
   }
   return id;
 }
