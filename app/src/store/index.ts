@@ -4,24 +4,29 @@ import { useSelector } from 'react-redux';
 import { persistReducer, persistStore } from 'redux-persist';
 import { api } from '../services/api';
 import { account } from './slices/account';
+import { drafts, DRAFTS_VERSION } from './slices/drafts';
 import { offlineCopies } from './slices/offlineCopies';
 import { preferences } from './slices/preferences';
 
-const reducer = combineSlices(api, account, offlineCopies, preferences);
+const ON_DEVICE = { storage: AsyncStorage, timeout: 0 };
+
+// Stored apart, so that a second browser tab's cached lists never overwrite them.
+const storedDrafts = persistReducer(
+  { ...ON_DEVICE, key: 'school-hr-drafts', version: DRAFTS_VERSION },
+  drafts.reducer,
+);
+
+const reducer = combineSlices(api, account, offlineCopies, preferences, { drafts: storedDrafts });
 export type State = ReturnType<typeof reducer>;
 
+// The live cache holds pay. Only what a service chooses to copy out of it reaches the device.
+const storedState = persistReducer(
+  { ...ON_DEVICE, key: 'school-hr', version: 1, blacklist: [api.reducerPath, drafts.name] },
+  reducer,
+);
+
 export const store = configureStore({
-  // The live cache holds pay. Only what a service chooses to copy out of it reaches the device.
-  reducer: persistReducer(
-    {
-      key: 'school-hr',
-      version: 1,
-      storage: AsyncStorage,
-      blacklist: [api.reducerPath],
-      timeout: 0,
-    },
-    reducer,
-  ),
+  reducer: storedState,
   middleware: defaults =>
     defaults({ serializableCheck: false, immutableCheck: false }).concat(api.middleware),
   devTools: __DEV__,
