@@ -1,3 +1,4 @@
 import type { Feature } from '../../feature';
+import { endpoints } from './routes';
 
-export const imports: Feature = { endpoints: [] };
+export const imports: Feature = { endpoints };
