@@ -1,0 +1,62 @@
+import { usersInView, type ScopedWork } from '../../access/scope';
+import { sql, when, type Sql } from '../../db/sql';
+import type { Work } from '../../work/work';
+import { EMPLOYEES } from '../people';
+import type { CycleRow } from './cycles';
+
+// Who takes part is worked out when asked, so someone hired mid-cycle joins it by themselves.
+
+/** Every employee as `e` and `u`, with their result in the cycle, if released, as `r`. */
+export function roster(cycle: CycleRow): Sql {
+  return sql`${EMPLOYEES}
+    left join evaluation_results r on r.cycle_id = ${cycle.id} and r.employee_id = e.id`;
+}
+
+/** The active staff of the cycle's branch and departments: today, or when it was released. */
+export function takesPart(work: Work, { branchId, departments, releasedOn }: CycleRow): Sql {
+  return sql`(u.institution_id = ${work.institution.id}
+    and u.active_until >= ${releasedOn ?? work.today}
+    ${when(releasedOn, sql`and e.entered_on <= ${releasedOn}`)}
+    ${when(branchId, sql`and u.branch_id = ${branchId}`)}
+    ${when(departments.length, sql`and e.department = any(${departments})`)})`;
+}
+
+/** The cycle's forms about `e`, as `v`, with a `where` that can be added to. */
+export function formsAbout(cycle: CycleRow): Sql {
+  return sql`evaluations v where v.cycle_id = ${cycle.id} and v.employee_id = e.id`;
+}
+
+/** The forms that make up a total. */
+export const COUNTS = sql`(v.submitted and not v.is_self)`;
+
+export const STAGE = sql`case
+  when r.acknowledged_on is not null then 'acknowledged'
+  when r.released_on is not null then 'released'
+  when f.points is not null then 'scored'
+  else 'missing' end`;
+
+/**
+ * The people whom an admin follows in a cycle, with their forms summed up as `f`. Every list,
+ * average and export starts here, so all of them leave out the user's own unreleased result.
+ */
+export async function overseen(
+  work: ScopedWork,
+  cycle: CycleRow,
+  branchId?: string | null,
+): Promise<{ from: Sql; where: Sql }> {
+  return {
+    from: sql`${roster(cycle)} cross join lateral (
+      select round(avg(v.points) filter (where ${COUNTS}))::int as points,
+        count(*) filter (where not v.submitted and not v.is_self) as drafts,
+        count(*) filter (where v.submitted and v.is_self) as self_reviews
+      from ${formsAbout(cycle)}) as f`,
+    where: sql`${await mayKnowOf(work, branchId)}
+      and (${takesPart(work, cycle)} or f.points is not null or f.drafts > 0)`,
+  };
+}
+
+/** A condition on the roster: within reach, and not the user's own unreleased result. */
+export async function mayKnowOf(work: ScopedWork, branchId?: string | null): Promise<Sql> {
+  return sql`${await usersInView(work, branchId)}
+    and (u.id <> ${work.actor.userId} or r.released_on is not null)`;
+}
