@@ -9,6 +9,7 @@
     <meta name="theme-color" content="#0a0a0f" />
     <title>School HR</title>
     <link rel="icon" href="/icon.svg" type="image/svg+xml" />
+    <link rel="manifest" href="/manifest.webmanifest" />
     <link rel="stylesheet" href="/web/page.css" />
   </head>
   <body>

@@ -1,5 +1,15 @@
 import { uniqueEmail } from '../server/test/school';
-import { button, expect, fill, openTab, press, seen, standAt, test } from './support/fixtures';
+import {
+  button,
+  expect,
+  fill,
+  goOffline,
+  openTab,
+  press,
+  seen,
+  standAt,
+  test,
+} from './support/fixtures';
 
 test('an address that no institution knows is told so', async ({ signIn }) => {
   const page = await signIn({ email: uniqueEmail('stranger') });
@@ -110,4 +120,19 @@ test('a Wi-Fi login page is No connection, and check-in retries until it is past
   await page.unrouteAll();
   await standAt(page, 60);
   await expect(page.getByRole('dialog', { name: 'Present' })).toBeVisible();
+});
+
+test('the web app opens offline, with its cached lists', async ({ school, signIn }) => {
+  await school.hire({ name: 'Kavitha Raman' });
+  const page = await signIn(school.admin);
+  await openTab(page, 'People');
+  await expect(seen(page, 'Kavitha Raman')).toBeVisible();
+
+  await goOffline(page);
+  await page.reload();
+
+  await expect(seen(page, 'Kavitha Raman')).toBeVisible();
+  await expect(seen(page, /No connection/)).toBeVisible();
+  await openTab(page, 'More');
+  await expect(seen(page, 'Sign out')).toBeVisible();
 });

@@ -77,3 +77,9 @@ export async function standAt(page: Page, metres: number, accuracy = 10) {
   await page.context().grantPermissions(['geolocation']);
   await page.context().setGeolocation({ latitude: lat, longitude: lng, accuracy });
 }
+
+/** Cuts the connection once the app has stored its own files. */
+export async function goOffline(page: Page) {
+  await expect.poll(() => page.evaluate('Boolean(navigator.serviceWorker.controller)')).toBe(true);
+  await page.context().setOffline(true);
+}
