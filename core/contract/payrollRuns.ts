@@ -49,28 +49,48 @@ const runPayslip = payslip.extend({
 });
 export type RunPayslip = z.infer<typeof runPayslip>;
 
-/** Why a payslip may need a look before its run is finalized. */
-export const CONCERNS = ['flagged', 'absences', 'arrears', 'movers', 'bank', 'changed'] as const;
+/** Why a payslip may need a look before its run is finalized, and how many do. */
+const concerns = z.object({
+  flagged: z.number().describe('A negative net'),
+  absences: z.number().describe('A deducted absence'),
+  arrears: z.number().describe('Arrears for an earlier month'),
+  movers: z.number().describe('A joiner or a leaver'),
+  bank: z.number().describe('Bank details changed since the last finalized run'),
+  changed: z.number().describe('A net that differs from last month’s'),
+});
+export const CONCERNS = concerns.keyof().options;
 export type Concern = (typeof CONCERNS)[number];
 
-const runReview = z.object({
-  outdated: z.boolean().describe('Something that pay depends on changed after the calculation'),
-  undecided: z.number().describe('Open items that stop the run from being finalized'),
-  paidForNow: z.number(),
-  concerns: z.record(z.enum(CONCERNS), z.number()),
-});
-export type RunReview = z.infer<typeof runReview>;
+/** Lists of things to decide show this many, and the rest as those are decided. */
+export const MOST_LISTED = 100;
 
 const openItem = z.object({
   id: z.string(),
   kind: z.enum(['leave', 'correction', 'outside', 'held']),
   employeeId: z.string(),
   name: z.string(),
+  people: z.number().describe('More than one where a date’s held absences are listed together'),
   start: z.string(),
   end: z.string(),
   paidForNow: z.boolean(),
 });
 export type OpenItem = z.infer<typeof openItem>;
+
+export const OPEN_ITEM_NAMES: Record<OpenItem['kind'], string> = {
+  leave: 'Leave request',
+  correction: 'Correction',
+  outside: 'Outside check-in',
+  held: 'Held absence',
+};
+
+const runReview = z.object({
+  outdated: z.boolean().describe('Something that pay depends on changed after the calculation'),
+  undecided: z.number().describe('Open items that stop the run from being finalized'),
+  paidForNow: z.number(),
+  openItems: z.array(openItem).describe(`The first ${MOST_LISTED}`),
+  concerns,
+});
+export type RunReview = z.infer<typeof runReview>;
 
 const looseEnd = z.object({
   employeeId: z.string(),
@@ -80,7 +100,6 @@ const looseEnd = z.object({
 });
 export type LooseEnd = z.infer<typeof looseEnd>;
 
-export const MOST_LOOSE_ENDS = 100;
 const someLooseEnds = z.object({ count: z.number(), items: z.array(looseEnd) });
 const looseEnds = z.object({ missedMonths: someLooseEnds, debts: someLooseEnds });
 export type LooseEnds = z.infer<typeof looseEnds>;
@@ -155,23 +174,15 @@ export const payrollRoutes = {
   review: route({
     method: 'GET',
     path: '/payroll/runs/:id/review',
-    summary: 'Counts of what needs a look in a run',
+    summary: 'What needs a look in a run: a draft’s open items, and counts of payslips by concern',
     action: 'payroll.manage',
     input: byId,
     output: runReview,
   }),
-  openItems: route({
-    method: 'GET',
-    path: '/payroll/runs/:id/open-items',
-    summary: 'The month’s pending leave and corrections, undecided outside days and held absences',
-    action: 'payroll.manage',
-    input: z.object({ id, ...paging }),
-    output: pageOf(openItem),
-  }),
   looseEnds: route({
     method: 'GET',
     path: '/payroll/runs/:id/loose-ends',
-    summary: `Earlier months without a payslip, and what leavers owe: the first ${MOST_LOOSE_ENDS} of each`,
+    summary: `Earlier months without a payslip, and what leavers owe: the first ${MOST_LISTED} of each`,
     action: 'payroll.manage',
     input: byId,
     output: looseEnds,

@@ -5,8 +5,8 @@ create table payroll_runs (
   branch_id uuid,
   month text not null check (month ~ '^\d{4}-\d{2}$'),
   state text not null default 'draft' check (state in ('draft', 'finalized', 'published')),
-  -- The salary split and settings that it was calculated with, which its arrears use too.
-  policy jsonb not null,
+  -- The salary split and settings that it was finalized with, which its arrears use too.
+  policy jsonb,
   -- The open items that an admin chose to pay for now.
   paid_for_now uuid[] not null default '{}',
   created_by uuid not null,
@@ -15,6 +15,7 @@ create table payroll_runs (
   published_at timestamptz,
   foreign key (institution_id, branch_id) references branches (institution_id, id),
   check ((state = 'draft') = (finalized_at is null)),
+  check ((state = 'draft') = (policy is null)),
   check ((state = 'published') = (published_at is not null))
 );
 create index payroll_runs_by_month on payroll_runs (institution_id, month, id);
@@ -76,6 +77,7 @@ create table manual_pay_entries (
   entries jsonb not null,
   primary key (employee_id, month)
 );
+create index manual_pay_entries_by_month on manual_pay_entries (institution_id, month);
 
 -- Drafts whose inputs changed after they were calculated. Only a hint for the screen, so it has no
 -- key on the run that could make a leave approval wait for a calculation.

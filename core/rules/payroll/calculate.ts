@@ -92,7 +92,7 @@ export function calculatePay(terms: MonthTerms, inputs: PayInputs): Pay {
   const periods = periodsOf(terms.payMonth, inputs.employment);
   const unpaidDays = unpaidDaysOf(
     periods,
-    terms.deductAbsence ? inputs.away : inputs.away.map(day => ({ ...day, absent: false })),
+    inputs.away.filter(day => terms.deductAbsence || day.cause !== 'absent'),
   );
   const lopDays = countDays(unpaidDays);
   const paidDays = countDays(periods) - lopDays;

@@ -8,20 +8,16 @@ import { payMonthOf, periodsOf, type Employment, type Period } from './periods';
 import { explainPayFor, payFor } from './salary';
 import { dayNumber, listedDates } from './wording';
 
-/** A date with approved leave or a closed absence. Leave is counted in days: 0, 0.5 or 1. */
-export interface DayAway {
-  date: IsoDate;
-  paidLeave: number;
-  unpaidLeave: number;
-  absent: boolean;
-}
-
 export const UNPAID_CAUSES = ['unpaid_leave', 'absent'] as const;
 
-export interface UnpaidDay {
+/** A day or half a day of unpaid leave or closed absence. A date may have several. */
+export interface DayAway {
   date: IsoDate;
   days: number;
   cause: (typeof UNPAID_CAUSES)[number];
+}
+
+export interface UnpaidDay extends DayAway {
   /** Its part of the deduction. The parts add up to it exactly. */
   cost: Money;
 }
@@ -36,16 +32,19 @@ export const countDays = (entries: readonly { days: number }[]): number =>
 export function unpaidDaysOf(periods: readonly Period[], away: readonly DayAway[]): UnpaidDay[] {
   const unpaid: UnpaidDay[] = [];
   let lost = ratio(0);
-  for (const day of [...away].sort((a, b) => dayNumber(a.date) - dayNumber(b.date))) {
-    const { date, paidLeave, unpaidLeave } = day;
+  const inOrder = [...away].sort((a, b) => dayNumber(a.date) - dayNumber(b.date));
+  for (const [date, parts] of groupBy(inOrder, day => day.date)) {
     const period = periods.find(candidate => isWithin(candidate, date));
     const worth = period?.workDays[dayNumber(date) - dayNumber(period.start)];
     if (!period || !worth) {
       continue;
     }
+    const claimed = (cause: DayAway['cause']): number =>
+      countDays(parts.filter(part => part.cause === cause));
+    const onLeave = Math.min(claimed('unpaid_leave'), worth.share);
     const daysBy = {
-      unpaid_leave: Math.min(unpaidLeave, worth.share),
-      absent: day.absent ? worth.due - paidLeave - unpaidLeave : 0,
+      unpaid_leave: onLeave,
+      absent: Math.min(claimed('absent'), worth.due - onLeave),
     };
     for (const cause of UNPAID_CAUSES.filter(candidate => daysBy[candidate] > 0)) {
       const before = rounded(lost);
@@ -94,12 +93,7 @@ export function costOfUnpaidLeave(
   employment: Employment,
   leave: readonly { date: IsoDate; days: number }[],
 ): Money {
-  const away = [...groupBy(leave, day => day.date)].map(([date, parts]): DayAway => ({
-    date,
-    paidLeave: 0,
-    unpaidLeave: countDays(parts),
-    absent: false,
-  }));
+  const away = leave.map((day): DayAway => ({ ...day, cause: 'unpaid_leave' }));
   return sum(
     [...groupBy(away, day => monthOf(day.date))]
       .flatMap(([month, days]) =>

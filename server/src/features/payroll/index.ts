@@ -1,6 +1,9 @@
 import type { Feature } from '../../feature';
+import { listeners } from './listeners';
+import { endpoints } from './routes';
 import { RUN_IS_FINAL } from './runs';
 
+export { forecastPay } from './calculator';
 export { currentRunStatus, inRun, requireRun, type Run } from './runs';
 export {
   PAYSLIP_COLUMNS,
@@ -10,4 +13,8 @@ export {
   type PayslipRow,
 } from './storedPayslips';
 
-export const payroll: Feature = { endpoints: [], constraints: { run_is_final: RUN_IS_FINAL } };
+export const payroll: Feature = {
+  endpoints,
+  listeners,
+  constraints: { run_is_final: RUN_IS_FINAL },
+};

@@ -8,6 +8,8 @@ import { branchInView, isInScope, scoped, type ScopedWork } from '../../access/s
 import { fetchPage, mapPage } from '../../db/paging';
 import { sql, when, type Sql } from '../../db/sql';
 import { conflict, forbidden } from '../../errors';
+import { audit } from '../../work/audit';
+import { showAmount } from '../../work/localise';
 import { holdRuns } from './locks';
 import { presentTotals } from './storedPayslips';
 import { addTallies, type Tally } from './tallies';
@@ -73,6 +75,16 @@ export async function holdDraft(work: ScopedWork, id: string): Promise<Run> {
 export function inRun(work: ScopedWork, run: Run): Sql {
   return sql`p.run_id = ${run.id}
     ${when(!isInScope(work, run), sql`and p.branch_id = any(${branchIdsOf(run)})`)}`;
+}
+
+export function auditRun(work: ScopedWork, verb: string, run: Run): void {
+  const { headcount, net } = addTallies(run.branches);
+  const branch = run.branchName ?? 'All branches';
+  audit(work, {
+    action: `payroll_run.${verb}`,
+    recordId: run.id,
+    after: { month: run.month, branch, payslips: headcount, net: showAmount(work, net) },
+  });
 }
 
 function present(work: ScopedWork, run: Run): PayrollRun {

@@ -1,0 +1,63 @@
+import {
+  MOST_LISTED,
+  type Concern,
+  type OpenItem,
+  type RunReview,
+} from '@school-hr/core/contract/payrollRuns';
+import { firstDayOf } from '@school-hr/core/rules/dates';
+import { groupBy } from '@school-hr/core/rules/grouping';
+import { instantOf } from '@school-hr/core/rules/zone';
+import type { ScopedWork } from '../../access/scope';
+import { sql, type Sql } from '../../db/sql';
+import { bankChangedSince } from '../paySetup';
+import { openItemsOf } from './openItems';
+import { branchIdsOf, inRun, requireRun, type Run } from './runs';
+import { addTallies, HAS_CONCERN } from './tallies';
+
+/** When the run's branches were last paid; for a first run, the start of its month. */
+async function lastPaidAt(work: ScopedWork, run: Run): Promise<string> {
+  const { at } = await work.db.one<{ at: string | null }>(sql`
+    select min(at) as at from (
+      select max(r.finalized_at) as at
+      from payroll_run_branches b join payroll_runs r on r.id = b.run_id
+      where b.branch_id = any(${branchIdsOf(run)}) and b.month < ${run.month}
+      group by b.branch_id) as by_branch`);
+  const monthStart = { date: firstDayOf(run.month), time: '00:00' };
+  return at ?? instantOf(monthStart, work.institution.timezone).toISOString();
+}
+
+/** A condition on a run's `payslips p`. */
+export async function hasConcern(work: ScopedWork, run: Run, concern: Concern): Promise<Sql> {
+  if (concern !== 'bank') {
+    return HAS_CONCERN[concern];
+  }
+  const employeeIds = await bankChangedSince(work, await lastPaidAt(work, run));
+  return sql`p.month = ${run.month} and p.employee_id in (select unnest(${employeeIds}::uuid[]))`;
+}
+
+/** The undecided first, with each date's held absences as one, since they are decided in one step. */
+function forListing(items: readonly OpenItem[]): OpenItem[] {
+  const groups = groupBy(items, item =>
+    item.kind === 'held' ? `${item.start} ${item.paidForNow}` : item.id,
+  );
+  return [...groups.values()]
+    .flatMap(group => group.slice(0, 1).map(item => ({ ...item, people: group.length })))
+    .sort((a, b) => Number(a.paidForNow) - Number(b.paidForNow))
+    .slice(0, MOST_LISTED);
+}
+
+export async function reviewRun(work: ScopedWork, id: string): Promise<RunReview> {
+  const run = await requireRun(work, id);
+  const open = run.state === 'draft' ? await openItemsOf(work, run) : [];
+  const paidForNow = open.filter(item => item.paidForNow).length;
+  const { bank, outdated } = await work.db.one<{ bank: number; outdated: boolean }>(sql`
+    select count(*) as bank, exists (select from outdated_drafts where run_id = ${id}) as outdated
+    from payslips p where ${inRun(work, run)} and ${await hasConcern(work, run, 'bank')}`);
+  return {
+    outdated,
+    undecided: open.length - paidForNow,
+    paidForNow,
+    openItems: forListing(open),
+    concerns: { ...addTallies(run.branches), bank },
+  };
+}
