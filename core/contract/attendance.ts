@@ -35,7 +35,7 @@ export const attendanceRecord = z.object({
   /** Times that a correction put beside the original ones. */
   correctedInTime: z.string().nullable(),
   correctedOutTime: z.string().nullable(),
-  /** From arriving to leaving, by the corrected times where there are any. */
+  /** Time on campus, by the corrected times where there are any. */
   minutes: z.number().nullable(),
   inLat: z.number().nullable(),
   inLng: z.number().nullable(),
@@ -86,7 +86,7 @@ const myDay = attendanceDay.extend({
   campus,
   week: z.array(attendanceDay),
   nextHoliday: z.object({ name: z.string(), start: z.string(), end: z.string() }).nullable(),
-  /** Recent absences and outside check-ins that no admin has ruled on, newest first. */
+  /** Absences and outside check-ins of recent days that no admin has ruled on, newest first. */
   unsettled: z.array(attendanceDay),
 });
 export type MyDay = z.infer<typeof myDay>;
@@ -125,7 +125,7 @@ export const dayDetail = attendanceDay.extend({
   campus,
   /** What happened to the day, oldest first. */
   history: z.array(dayEvent),
-  pendingCorrectionId: z.string().nullable(),
+  pending: z.object({ id: z.string(), mayDecide: z.boolean(), mayCancel: z.boolean() }).nullable(),
   mayRequest: z.boolean(),
   mayMark: z.boolean(),
 });

@@ -33,7 +33,7 @@ export interface Verdict {
   atStake: number;
 }
 
-const isNamedDayOff = ({ kind }: DayFacts['workDay']): boolean =>
+export const isNamedDayOff = ({ kind }: DayFacts['workDay']): boolean =>
   kind === 'holiday' || kind === 'vacation';
 
 function statusOf(day: DayFacts, atStake: number): Verdict['status'] {

@@ -32,7 +32,10 @@ function Outcome({
     return <Fact label="If approved" value={label} tone={tone} />;
   }
   return (
-    <Field label="If approved, the day is" hint={`By its times it is ${label.toLowerCase()}.`}>
+    <Field
+      label="If approved, the day is"
+      hint={`Judged on its times: ${label}. You can overrule that.`}
+    >
       <Pills
         label="If approved, the day is"
         layout="equal"

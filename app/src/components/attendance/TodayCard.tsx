@@ -1,54 +1,38 @@
-import type { ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import type { MyDay } from '@school-hr/core/contract/attendance';
+import { MINUTE_MS, minutesOf } from '@school-hr/core/rules/dates';
 import { formatDay } from '@school-hr/core/rules/format';
-import type { BadgeLook } from '../common/Badge';
-import Card from '../common/Card';
-import Figure from '../common/Figure';
-import IconDisc from '../common/IconDisc';
-import Row from '../common/Row';
-import Stack from '../common/Stack';
-import Text from '../common/Text';
-import { describeArrival } from './CheckInResult';
-import { STANDING_LOOKS } from './standings';
+import DayCard from './DayCard';
+import { timesOf } from './times';
 
-function lookOf({ record, due, dayName, checkInRequired }: MyDay): Required<BadgeLook> {
-  if (record) {
-    return STANDING_LOOKS[record.status];
-  }
-  if (due === 0) {
-    return { ...STANDING_LOOKS.off, label: dayName ?? STANDING_LOOKS.off.label };
-  }
-  return checkInRequired
-    ? { label: 'Not checked in', tone: 'blue', icon: 'location-outline' }
-    : STANDING_LOOKS.exempt;
+const END_OF_DAY = minutesOf('24:00');
+
+/** The device's clock may be wrong, so it only measures how long ago the server's was read. */
+function useMinutesSince(instant: number): number {
+  const [now, setNow] = useState(Date.now);
+  useEffect(() => {
+    const timer = setInterval(() => setNow(Date.now()), MINUTE_MS / 2);
+    return () => clearInterval(timer);
+  }, []);
+  return Math.max(0, Math.floor((now - instant) / MINUTE_MS));
 }
 
-export default function TodayCard({ day }: { day: MyDay }): ReactElement {
-  const { label, tone, icon } = lookOf(day);
-  const { record } = day;
+export default function TodayCard({
+  day,
+  fetchedAt = 0,
+}: {
+  day: MyDay;
+  fetchedAt?: number;
+}): ReactElement {
+  const clock = minutesOf(day.time) + useMinutesSince(fetchedAt);
+  const { arrived } = timesOf(day.record);
   return (
-    <Card tone={tone}>
-      <Row>
-        <IconDisc icon={icon} tone={tone} size={56} />
-        <Stack gap="none" grow>
-          <Text kind="label" tone="quiet">
-            {formatDay(day.date)}
-          </Text>
-          <Text kind="figure" tone={tone}>
-            {label}
-          </Text>
-        </Stack>
-      </Row>
-      <Row>
-        <Figure label="Work starts" value={day.workStart} />
-        <Figure label="In" value={record?.checkInTime ?? '–'} />
-        <Figure label="Out" value={record?.checkOutTime ?? '–'} />
-      </Row>
-      {record?.checkIn ? (
-        <Text kind="caption" tone="quiet" align="center">
-          {describeArrival(record)}
-        </Text>
-      ) : null}
-    </Card>
+    <DayCard
+      day={day}
+      heading={formatDay(day.date)}
+      minutesSoFar={
+        arrived && clock < END_OF_DAY ? Math.max(0, clock - minutesOf(arrived)) : undefined
+      }
+    />
   );
 }

@@ -1,12 +1,45 @@
 import type { ReactElement } from 'react';
 import type { Dashboard } from '@school-hr/core/contract/dashboard';
-import { formatDay, plural } from '@school-hr/core/rules/format';
+import { formatCount, formatDay, plural } from '@school-hr/core/rules/format';
 import { go } from '../../navigation/go';
+import Ring from '../charts/Ring';
 import Callout from '../common/Callout';
 import Card from '../common/Card';
 import Figure from '../common/Figure';
 import Row from '../common/Row';
+import Stack from '../common/Stack';
 import Text from '../common/Text';
+import { STANDING_LOOKS } from './standings';
+
+const FIGURES = [
+  { label: 'Present', count: 'present', standing: 'present' },
+  { label: 'Absent', count: 'absent', standing: 'absent' },
+  { label: 'On leave', count: 'onLeave', standing: 'on_leave' },
+  { label: 'Outside', count: 'outside', standing: 'outside' },
+] as const;
+
+function Turnout({ present, late, outside, absent }: Dashboard): ReactElement | null {
+  const expected = present + outside + absent;
+  const headline = `${formatCount(present)} of ${formatCount(expected)} on campus`;
+  return expected === 0 ? null : (
+    <Row gap="lg">
+      <Ring
+        parts={[
+          { value: present - late, tone: 'emerald' },
+          { value: late, tone: 'amber' },
+        ]}
+        whole={expected}
+        figure={`${Math.floor((100 * present) / expected)}%`}
+        label={headline}
+      />
+      <Stack gap="xs" grow>
+        <Text kind="cardTitle">{headline}</Text>
+        <Text kind="label" tone="emerald">{`${formatCount(present - late)} on time`}</Text>
+        <Text kind="label" tone="amber">{`${formatCount(late)} late`}</Text>
+      </Stack>
+    </Row>
+  );
+}
 
 export default function TodayCounts({
   counts,
@@ -31,32 +64,19 @@ export default function TodayCounts({
           title={counts.dayOff}
           text={`${plural(counts.off, 'person is', 'people are')} off today.`}
         />
-      ) : null}
+      ) : (
+        <Turnout {...counts} />
+      )}
       <Row gap="xs">
-        <Figure
-          label="Present"
-          tone="emerald"
-          value={counts.present}
-          onPress={() => go('Board', { branchId, standing: 'present' })}
-        />
-        <Figure
-          label="Absent"
-          tone="red"
-          value={counts.absent}
-          onPress={() => go('Board', { branchId, standing: 'absent' })}
-        />
-        <Figure
-          label="On leave"
-          tone="blue"
-          value={counts.onLeave}
-          onPress={() => go('Board', { branchId, standing: 'on_leave' })}
-        />
-        <Figure
-          label="Outside"
-          tone="orange"
-          value={counts.outside}
-          onPress={() => go('Board', { branchId, standing: 'outside' })}
-        />
+        {FIGURES.map(({ label, count, standing }) => (
+          <Figure
+            key={label}
+            label={label}
+            tone={STANDING_LOOKS[standing].tone}
+            value={counts[count]}
+            onPress={() => go('Board', { branchId, standing })}
+          />
+        ))}
       </Row>
     </Card>
   );

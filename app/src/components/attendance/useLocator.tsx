@@ -25,13 +25,7 @@ export function useLocator(campus: Point): { locate: typeof locate; demoChooser:
       : locate,
     demoChooser: (
       <Section title="Demo position">
-        <Pills
-          label="Demo position"
-          layout="wrap"
-          options={POSITIONS}
-          value={chosen}
-          onChange={setChosen}
-        />
+        <Pills label="Demo position" options={POSITIONS} value={chosen} onChange={setChosen} />
       </Section>
     ),
   };

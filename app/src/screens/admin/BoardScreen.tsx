@@ -1,16 +1,22 @@
-import type { ReactElement } from 'react';
-import { STANDINGS, type Standing } from '@school-hr/core/contract/register';
-import { STANDING_LOOKS } from '../../components/attendance/standings';
+import { useState, type ReactElement } from 'react';
+import type { BoardRow, Standing } from '@school-hr/core/contract/register';
+import { formatDistance } from '@school-hr/core/rules/format';
+import DaySheet from '../../components/attendance/DaySheet';
+import { NOT_YET_IN, STANDING_LOOKS } from '../../components/attendance/standings';
 import BranchFilter from '../../components/calendar/BranchFilter';
 import Avatar from '../../components/common/Avatar';
 import Badge from '../../components/common/Badge';
 import ListRow from '../../components/common/ListRow';
+import NameCell from '../../components/common/NameCell';
 import PagedList from '../../components/common/PagedList';
-import Pills from '../../components/common/Pills';
+import Pills, { type Option } from '../../components/common/Pills';
 import Screen from '../../components/common/Screen';
 import SearchBox from '../../components/common/SearchBox';
-import { go, useSetParams } from '../../navigation/go';
-import { useBoard } from '../../services/register';
+import Stack from '../../components/common/Stack';
+import type { Column } from '../../components/common/TableRow';
+import { useSetParams } from '../../navigation/go';
+import { useBoard, useStandings } from '../../services/register';
+import { useProfile } from '../../store/profile';
 
 interface Params {
   q?: string;
@@ -18,27 +24,57 @@ interface Params {
   standing?: Standing;
 }
 
-const FILTERS = [
-  { value: undefined, label: 'Everyone' },
-  ...STANDINGS.map(value => ({ value, label: STANDING_LOOKS[value].label })),
+const badgeOf = ({ standing, hasRecord }: BoardRow): ReactElement => (
+  <Badge {...(standing === 'absent' && !hasRecord ? NOT_YET_IN : STANDING_LOOKS[standing])} />
+);
+
+const COLUMNS: Column<BoardRow>[] = [
+  { title: 'Name', flex: 3, cell: row => <NameCell name={row.name} detail={row.designation} /> },
+  { title: 'Code', cell: row => row.code },
+  { title: 'In', cell: row => row.checkInTime ?? '–' },
+  { title: 'Out', cell: row => row.checkOutTime ?? '–' },
+  {
+    title: 'Distance',
+    cell: row => (row.distanceM === null ? '–' : formatDistance(row.distanceM)),
+  },
+  { title: 'Status', flex: 1.6, cell: badgeOf },
 ];
+
+function filtersFor(counts?: Record<Standing, number>): Option<Standing | undefined>[] {
+  const filter = (value: Standing): Option<Standing> => ({
+    value,
+    label: STANDING_LOOKS[value].label,
+    count: counts?.[value],
+  });
+  return [
+    { value: undefined, label: 'Everyone' },
+    { ...filter('present'), label: 'In', count: counts && counts.present + counts.late },
+    { ...filter('absent'), label: NOT_YET_IN.label },
+    ...(['late', 'outside', 'on_leave'] as const).map(filter),
+    ...(['off', 'exempt'] as const).filter(value => counts?.[value]).map(filter),
+  ];
+}
 
 export default function BoardScreen({ q, branchId, standing }: Params): ReactElement {
   const setParams = useSetParams<Params>();
+  const { today } = useProfile();
+  const [openId, setOpenId] = useState<string>();
   const header = (
     <>
       <SearchBox label="Search staff" initial={q} onSearch={text => setParams({ q: text })} />
-      <Pills
-        label="Standing"
-        options={FILTERS}
-        value={standing}
-        onChange={chosen => setParams({ standing: chosen })}
-      />
-      <BranchFilter value={branchId} onChange={chosen => setParams({ branchId: chosen })} />
+      <Stack gap="none">
+        <Pills
+          label="Standing"
+          options={filtersFor(useStandings({ branchId }).data)}
+          value={standing}
+          onChange={chosen => setParams({ standing: chosen })}
+        />
+        <BranchFilter value={branchId} onChange={chosen => setParams({ branchId: chosen })} />
+      </Stack>
     </>
   );
   return (
-    <Screen title="Today’s board" fixed>
+    <Screen title="Today’s board" fixed broad>
       <PagedList
         list={useBoard({ q, branchId, standing })}
         header={header}
@@ -47,16 +83,21 @@ export default function BoardScreen({ q, branchId, standing }: Params): ReactEle
           title: 'Nobody here',
           hint: 'Choose another filter to see the rest of the staff.',
         }}
+        table={{ columns: COLUMNS, onPress: row => setOpenId(row.id) }}
         renderRow={row => (
           <ListRow
             title={row.name}
-            details={[row.designation, row.checkInTime]}
+            details={[
+              row.designation,
+              [row.checkInTime, row.checkOutTime].filter(Boolean).join(' – '),
+            ]}
             leading={<Avatar name={row.name} />}
-            trailing={<Badge {...STANDING_LOOKS[row.standing]} />}
-            onPress={() => go('Person', { id: row.id })}
+            trailing={badgeOf(row)}
+            onPress={() => setOpenId(row.id)}
           />
         )}
       />
+      {openId && <DaySheet employeeId={openId} date={today} onClose={() => setOpenId(undefined)} />}
     </Screen>
   );
 }

@@ -14,7 +14,10 @@ import { noConnection } from '../../services/failure';
 
 const DAY = {
   date: '2027-02-01',
+  time: '08:55',
   record: null,
+  week: [],
+  unsettled: [],
   due: 1,
   workStart: '09:00',
   checkInRequired: true,

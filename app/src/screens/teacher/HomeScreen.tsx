@@ -1,45 +1,27 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import CheckInButton from '../../components/attendance/CheckInButton';
-import CorrectionSheet from '../../components/attendance/CorrectionSheet';
+import NextHoliday from '../../components/attendance/NextHoliday';
 import TodayCard from '../../components/attendance/TodayCard';
-import Button from '../../components/common/Button';
-import Callout from '../../components/common/Callout';
+import TodaysCorrection from '../../components/attendance/TodaysCorrection';
+import UnsettledDays from '../../components/attendance/UnsettledDays';
+import WeekCard from '../../components/attendance/WeekCard';
 import Loaded from '../../components/common/Loaded';
 import Screen from '../../components/common/Screen';
 import { useMyDay } from '../../services/attendance';
 
 export default function HomeScreen(): ReactElement {
-  const [isCorrecting, setCorrecting] = useState(false);
+  const query = useMyDay({});
   return (
     <Screen title="Home">
-      <Loaded query={useMyDay({})}>
+      <Loaded query={query}>
         {day => (
           <>
-            <TodayCard day={day} />
-            {day.correctionPending && (
-              <Callout
-                icon="hourglass-outline"
-                title="Correction requested"
-                text="You will be told when it is decided."
-              />
-            )}
-            {day.record?.status === 'outside' && !day.correctionPending && (
-              <Callout
-                tone="orange"
-                text="A check-in from outside the campus needs an approver’s consent."
-              >
-                <Button
-                  label="Request a correction"
-                  tone="orange"
-                  size="small"
-                  onPress={() => setCorrecting(true)}
-                />
-              </Callout>
-            )}
+            <TodayCard day={day} fetchedAt={query.fetchedAt} />
+            <TodaysCorrection day={day} />
             <CheckInButton day={day} />
-            {isCorrecting && (
-              <CorrectionSheet date={day.date} onClose={() => setCorrecting(false)} />
-            )}
+            <UnsettledDays days={day.unsettled} />
+            <WeekCard day={day} />
+            <NextHoliday day={day} />
           </>
         )}
       </Loaded>

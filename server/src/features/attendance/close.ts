@@ -48,6 +48,15 @@ export async function settleClosedDates(work: Work, start: IsoDate, end: IsoDate
   }
 }
 
+export async function recordAsClosed(
+  { db, institution }: Work,
+  dates: readonly IsoDate[],
+): Promise<void> {
+  await db.run(sql`
+    insert into closed_days (institution_id, date, branch_id)
+    select institution_id, unnest(${dates}::date[]), id from branches where institution_id = ${institution.id}`);
+}
+
 /** The nightly close of every date that has ended since it last ran. */
 export async function closeEndedDates(work: Work): Promise<void> {
   const { db, institution } = work;
@@ -60,9 +69,7 @@ export async function closeEndedDates(work: Work): Promise<void> {
     return;
   }
   const dates = datesBetween(start, end);
-  await db.run(sql`
-    insert into closed_days (institution_id, date, branch_id)
-    select institution_id, unnest(${dates}::date[]), id from branches where institution_id = ${institution.id}`);
+  await recordAsClosed(work, dates);
   await settleClosedDates(work, start, end);
   await recount(work, dates);
 

@@ -51,17 +51,19 @@ export async function readDay(
   const employee = await requireEmployee(work, employeeId);
   const day = await loadDay(work, employee.id, date);
   const pending = await pendingCorrectionsOf(work, employee.id);
-  const mayDecide = await loadMayDecide(work);
-  const isCorrectable = day.isEmployed && date <= work.today && !pending.has(date);
+  const pendingId = pending.get(date);
+  const mayDecide = (await loadMayDecide(work))(employee);
+  const isOwn = employee.userId === work.actor.userId;
+  const isCorrectable = day.isEmployed && date <= work.today && !pendingId;
   return {
     ...presentDay(work, day, pending),
     employeeId: employee.id,
     employeeName: employee.name,
     campus: day.terms,
     history: await readHistory(work, day),
-    pendingCorrectionId: pending.get(date) ?? null,
-    mayRequest: isCorrectable && employee.userId === work.actor.userId,
-    mayMark: isCorrectable && partOnLeave(day) !== 'whole' && mayDecide(employee),
+    pending: pendingId ? { id: pendingId, mayDecide, mayCancel: isOwn } : null,
+    mayRequest: isCorrectable && isOwn,
+    mayMark: isCorrectable && partOnLeave(day) !== 'whole' && mayDecide,
   };
 }
 

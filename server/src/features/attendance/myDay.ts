@@ -37,7 +37,7 @@ export async function readMyDay(work: ScopedWork): Promise<MyDay> {
     week: days.filter(day => day.date >= monday).map(present),
     nextHoliday: nextHoliday ?? null,
     unsettled: days
-      .filter(({ record }) => record?.atStake && record.ruling === null)
+      .filter(({ date, record }) => date < work.today && record?.atStake && record.ruling === null)
       .map(present)
       .filter(({ state }) => state === 'absent' || state === 'outside')
       .reverse(),

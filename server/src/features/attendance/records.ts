@@ -19,9 +19,9 @@ export interface RecordRow extends Omit<AttendanceRecord, `${string}Time` | 'cor
 }
 
 // Between the minutes that the screen shows, so that the sum can be checked by hand.
-const MINUTES = sql`nullif(greatest(0,
+const MINUTES = sql`case when a.status in ('present', 'late', 'on_leave') then nullif(greatest(0,
   floor(date_part('epoch', coalesce(a.ruled_out, a.check_out)) / 60)
-  - floor(date_part('epoch', coalesce(a.ruled_in, a.check_in)) / 60)), 0)`;
+  - floor(date_part('epoch', coalesce(a.ruled_in, a.check_in)) / 60)), 0) end`;
 
 /** A `RecordRow`, from `attendance a`. */
 export const RECORD_COLUMNS = sql`
@@ -37,7 +37,7 @@ export const TOTALS = sql`json_build_object(
   'absent', coalesce(sum(a.at_stake) filter (where a.status = 'absent' and not a.held), 0),
   'held', coalesce(sum(a.at_stake) filter (where a.held), 0),
   'onLeave', coalesce(sum(a.leave_days), 0),
-  'minutes', coalesce(sum(${MINUTES}) filter (where a.status in ('present', 'late')), 0))`;
+  'minutes', coalesce(sum(${MINUTES}), 0))`;
 
 export function presentRecord(work: Work, row: RecordRow): AttendanceRecord {
   return {
