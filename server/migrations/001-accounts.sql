@@ -110,6 +110,10 @@ create table audit_log (
   at timestamptz not null,
   actor_id uuid,
   action text not null,
+  -- Check-ins far outnumber the rest, so the trail lists them only when asked to.
+  kind text generated always as (
+    case when action like 'attendance.checked%' then 'check_in' else split_part(action, '.', 1) end
+  ) stored,
   record_id uuid not null,
   subject_id uuid,
   before jsonb,
@@ -117,7 +121,8 @@ create table audit_log (
   by_sole_admin boolean not null,
   primary key (institution_id, at, seq)
 );
-create index audit_log_by_kind on audit_log (institution_id, split_part(action, '.', 1), at, seq);
+create index audit_log_by_kind on audit_log (institution_id, kind, at, seq);
+create index audit_log_changes on audit_log (institution_id, at, seq) where kind <> 'check_in';
 create index audit_log_by_subject on audit_log (subject_id, at, seq);
 
 -- No foreign keys: these rows are written under a lock that must not wait for another.

@@ -1,6 +1,12 @@
 import type { ReactNode } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
 import type { Tokens } from '@school-hr/core/contract/accounts';
+import type {
+  Assertion,
+  Attestation,
+  CreationOptions,
+  RequestOptions,
+} from '@school-hr/core/contract/passkeys';
 import type { IconName } from '../components/common/Icon';
 import type { Tone } from '../theme';
 
@@ -11,6 +17,13 @@ export interface Vault {
   delivery: { cookie?: boolean };
   read(): Promise<Tokens | null>;
   write(tokens: Tokens | null): Promise<void>;
+}
+
+/** The device's passkey prompts. Each answers with null if the user backs out. */
+export interface Authenticator {
+  isAvailable(): boolean;
+  create(options: CreationOptions): Promise<Attestation | null>;
+  sign(options: RequestOptions): Promise<Assertion | null>;
 }
 
 export interface Banner {

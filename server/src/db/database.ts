@@ -80,11 +80,7 @@ export function openDatabase(engine: Engine, log: Logger): Database {
           throw error;
         }
       }),
-    async maintain() {
-      for (const statement of engine.maintenance) {
-        await pooled.script(statement);
-      }
-    },
+    maintain: () => engine.maintain(pooled),
     async close() {
       await pool.end();
       await engine.close();

@@ -1,4 +1,5 @@
 import type pg from 'pg';
+import type { Queryable } from './sql';
 
 /** What differs between PostgreSQL and the embedded database. */
 export interface Engine {
@@ -6,6 +7,6 @@ export interface Engine {
   /** Hears NOTIFY on a channel. A null payload means that some may have been missed. */
   listen(channel: string, hear: (payload: string | null) => void): Promise<void>;
   /** Housekeeping that the engine does not do for itself. */
-  maintenance: readonly string[];
+  maintain(db: Queryable): Promise<void>;
   close(): Promise<void>;
 }

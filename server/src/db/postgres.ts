@@ -35,7 +35,7 @@ export function connectToPostgres(connectionString: string, log: Logger): Engine
     // Compiling a plan takes longer than any statement here runs.
     poolConfig: { connectionString, max: 10, options: '-c jit=off' },
     listen,
-    maintenance: [],
+    async maintain() {},
     async close() {
       closed = true;
       await Promise.all([...listeners].map(client => client.end()));

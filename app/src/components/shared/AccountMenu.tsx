@@ -19,9 +19,9 @@ export default function AccountMenu(): ReactElement {
   const [isOpen, setOpen] = useState(false);
   const otherTheme = usePalette().scheme === 'dark' ? 'light' : 'dark';
   const close = (): void => setOpen(false);
-  function openProfile(): void {
+  function open(screen: 'More' | 'Security'): void {
     close();
-    go('More');
+    go(screen);
   }
   return (
     <>
@@ -41,7 +41,16 @@ export default function AccountMenu(): ReactElement {
               <View style={styles.who}>
                 <Identity name={name} role={role} size={44} />
               </View>
-              <MenuRow icon="person-outline" label="Profile and settings" onPress={openProfile} />
+              <MenuRow
+                icon="person-outline"
+                label="Profile and settings"
+                onPress={() => open('More')}
+              />
+              <MenuRow
+                icon="key-outline"
+                label="Passkeys and devices"
+                onPress={() => open('Security')}
+              />
               <MenuRow
                 icon="contrast-outline"
                 label={`Use the ${otherTheme} theme`}

@@ -1,9 +1,11 @@
 import { useEffect, useState, type ReactElement } from 'react';
+import { codeWhereabouts } from '../../components/account/codeWhereabouts';
 import Button from '../../components/common/Button';
 import SaveFailure from '../../components/form/SaveFailure';
 import { requestCode, signInWithCode } from '../../services/account';
 import { asFailure, type Failure } from '../../services/failure';
 import CodeBoxes, { CODE_LENGTH } from './CodeBoxes';
+import PasskeyButton from './PasskeyButton';
 import SignInFrame from './SignInFrame';
 
 const SECONDS_BEFORE_ANOTHER = 30;
@@ -60,11 +62,12 @@ export default function CodeScreen({
       </SignInFrame>
     );
   }
-  const whereabouts = inTerminal
-    ? `This server sends no mail, so the code for ${email} is printed in its terminal.`
-    : `We sent six digits to ${email}. They work for ten minutes.`;
   return (
-    <SignInFrame icon="shield-checkmark" title="Enter your code" hint={whereabouts}>
+    <SignInFrame
+      icon="shield-checkmark"
+      title="Enter your code"
+      hint={codeWhereabouts(email, inTerminal)}
+    >
       <CodeBoxes code={code} onChange={type} />
       <SaveFailure failure={failure} />
       <Button
@@ -74,6 +77,7 @@ export default function CodeScreen({
         disabled={wait > 0}
         onPress={async () => onChange({ email, id: await requestCode(email) })}
       />
+      <PasskeyButton email={async () => email} />
       {startOver}
     </SignInFrame>
   );
