@@ -109,7 +109,7 @@ export function usualKind(
 ): 'holiday' | 'vacation' {
   const isLong = (shareOn: (date: IsoDate) => number): boolean =>
     datesBetween(start, end).reduce((sum, date) => sum + shareOn(date), 0) > LONGEST_HOLIDAY_DAYS;
-  const branchIds = branchId ? [branchId] : [...calendar.termsByBranch.keys()];
+  const branchIds = [...calendar.termsByBranch.keys()].filter(id => !branchId || id === branchId);
   const isVacation =
     branchIds.length === 0
       ? isLong(date => MONDAY_TO_FRIDAY[weekdayOf(date) - 1] ?? 0)

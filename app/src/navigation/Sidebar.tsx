@@ -7,12 +7,14 @@ import Text from '../components/common/Text';
 import { useProfile } from '../store/profile';
 import { SPACE, themed, useIsWide, WIDTH } from '../theme';
 import { menuFor, TABS } from './tabs';
+import { useWaitingCounts } from './useWaitingCounts';
 import { visit } from './visit';
 
 /** `trail` names the open screens, the one in front last. */
 export default function Sidebar({ trail }: { trail: readonly string[] }): ReactElement | null {
   const styles = useStyles();
   const profile = useProfile();
+  const waiting = useWaitingCounts();
   const tabs = TABS[profile.role].map(tab => ({ ...tab, icon: `${tab.icon}-outline` as const }));
   const sections = [{ title: '', lines: tabs }, ...menuFor(profile)];
   const listed = sections.flatMap(({ lines }) => lines.map(line => String(line.name)));
@@ -39,6 +41,7 @@ export default function Sidebar({ trail }: { trail: readonly string[] }): ReactE
                 key={name}
                 icon={icon}
                 label={label}
+                count={waiting[name]}
                 current={name === current}
                 onPress={() => visit(name)}
               />

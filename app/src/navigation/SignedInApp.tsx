@@ -13,6 +13,7 @@ import type { Role } from '@school-hr/core/contract/actions';
 import Row from '../components/common/Row';
 import Stack from '../components/common/Stack';
 import { useLiveNotifications } from '../components/notifications/useLiveNotifications';
+import { useDraftSender } from '../services/drafts';
 import { useProfile } from '../store/profile';
 import { usePalette } from '../theme';
 import { navigator, TABS_ROUTE } from './go';
@@ -82,6 +83,7 @@ export default function SignedInApp(): ReactElement {
   const { page, scheme } = usePalette();
   const linking = useMemo(() => linkingFor(role), [role]);
   useStayCurrent();
+  useDraftSender();
   useLiveNotifications();
   return (
     <NavigationContainer

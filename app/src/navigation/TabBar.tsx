@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import CountDot from '../components/common/CountDot';
 import Icon from '../components/common/Icon';
 import Tappable from '../components/common/Tappable';
 import Text from '../components/common/Text';
@@ -8,11 +9,13 @@ import { useProfile } from '../store/profile';
 import { RADIUS, themed, useIsWide } from '../theme';
 import { go } from './go';
 import { TABS } from './tabs';
+import { useWaitingCounts } from './useWaitingCounts';
 
 export default function TabBar({ current }: { current?: string }): ReactElement | null {
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
   const { role } = useProfile();
+  const waiting = useWaitingCounts();
   return useIsWide() ? null : (
     <View role="navigation" style={[styles.bar, { paddingBottom: bottom }]}>
       <View role="tablist" style={styles.tabs}>
@@ -24,11 +27,15 @@ export default function TabBar({ current }: { current?: string }): ReactElement 
               key={name}
               role="tab"
               aria-selected={isCurrent}
+              aria-label={waiting[name] ? `${label}, ${waiting[name]} waiting` : undefined}
               style={styles.tab}
               onPress={() => go(name)}
             >
               <View style={[styles.capsule, isCurrent && styles.current]}>
                 <Icon name={isCurrent ? icon : `${icon}-outline`} tone={ink} size={22} />
+                <View style={styles.corner}>
+                  <CountDot count={waiting[name]} />
+                </View>
               </View>
               <Text kind="badge" tone={ink} numberOfLines={1} maxFontSizeMultiplier={1.2}>
                 {label}
@@ -52,5 +59,6 @@ const useStyles = themed(palette => ({
     justifyContent: 'center',
     borderRadius: RADIUS.round,
   },
+  corner: { position: 'absolute', top: 2, right: 8, width: 40 },
   current: { backgroundColor: palette.blue.tint },
 }));

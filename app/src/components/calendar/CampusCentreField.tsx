@@ -1,6 +1,4 @@
 import { useState, type ReactElement } from 'react';
-import type * as z from 'zod';
-import type { branchFields } from '@school-hr/core/contract/branches';
 import { parsePoint, readingFault, type Point } from '@school-hr/core/rules/geofence';
 import { locate } from '../../platform/location';
 import ObstacleCallout, { type Obstacle } from '../attendance/ObstacleCallout';
@@ -8,18 +6,16 @@ import Button from '../common/Button';
 import Stack from '../common/Stack';
 import BareInput from '../form/BareInput';
 import Field from '../form/Field';
-import type { SavingForm } from '../form/useSavingForm';
-
-const written = ({ lat, lng }: Point): string =>
-  `${Number(lat.toFixed(6))}, ${Number(lng.toFixed(6))}`;
+import { describePoint } from './aspects';
+import type { BranchForm } from './branchForm';
 
 interface Props {
-  form: SavingForm<z.input<typeof branchFields>>;
+  form: BranchForm;
   initial?: Point;
 }
 
 export default function CampusCentreField({ form, initial }: Props): ReactElement {
-  const [text, setText] = useState(initial ? written(initial) : '');
+  const [text, setText] = useState(initial ? describePoint(initial) : '');
   const [obstacle, setObstacle] = useState<Obstacle | null>(null);
   const { errors, isSubmitted } = form.formState;
 
@@ -40,7 +36,7 @@ export default function CampusCentreField({ form, initial }: Props): ReactElemen
     const fault = readingFault(reading);
     setObstacle(fault);
     if (!fault) {
-      type(written(reading));
+      type(describePoint(reading));
     }
   }
 

@@ -2,13 +2,16 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { Banner } from '../../platform/types';
-import { RADIUS, SPACE, themed } from '../../theme';
+import { RADIUS, SPACE, TARGET, themed } from '../../theme';
+import IconButton from './IconButton';
 import IconDisc from './IconDisc';
 import ListRow from './ListRow';
 
 export const BANNER_MS = 4000;
 
-/** A banner that leads nowhere lets taps through to the header beneath it. */
+const HEADER_HEIGHT = TARGET + 2 * SPACE.sm;
+
+/** The header stays usable: a banner that leads somewhere hangs below it, and any other lets taps through. */
 export default function BannerCard({
   banner,
   onDone,
@@ -19,21 +22,25 @@ export default function BannerCard({
   const styles = useStyles();
   const { top } = useSafeAreaInsets();
   const { title, text, icon = 'checkmark', tone = 'emerald', onPress } = banner;
+  const marginTop = top + SPACE.sm + (onPress ? HEADER_HEIGHT : 0);
   function open(): void {
     onDone();
     onPress?.();
   }
   return (
-    <View
-      aria-live="polite"
-      style={[styles.floating, onPress && styles.pressable, { marginTop: top + SPACE.sm }]}
-    >
+    <View aria-live="polite" style={[styles.floating, onPress && styles.pressable, { marginTop }]}>
       <ListRow
         title={title}
         details={[text]}
         leading={<IconDisc icon={icon} tone={tone} size={32} />}
+        trailing={onPress && <View style={styles.roomToDismiss} />}
         onPress={onPress && open}
       />
+      {onPress && (
+        <View style={styles.dismiss}>
+          <IconButton icon="close" label="Dismiss" onPress={onDone} />
+        </View>
+      )}
     </View>
   );
 }
@@ -41,11 +48,17 @@ export default function BannerCard({
 const useStyles = themed(palette => ({
   floating: {
     alignSelf: 'center',
+    justifyContent: 'center',
     width: '92%',
     maxWidth: 420,
     borderRadius: RADIUS.row,
     boxShadow: `0 8px 24px -8px ${palette.scrim}`,
     pointerEvents: 'none',
   },
-  pressable: { pointerEvents: 'auto' },
+  pressable: {
+    pointerEvents: 'auto',
+    boxShadow: `0 0 0 1px ${palette.blue.fill}, 0 12px 32px -4px ${palette.scrim}`,
+  },
+  roomToDismiss: { width: TARGET - SPACE.md },
+  dismiss: { position: 'absolute', right: SPACE.sm },
 }));

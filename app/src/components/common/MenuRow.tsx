@@ -1,4 +1,6 @@
-import type { ReactElement } from 'react';
+import { useId, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { formatCount } from '@school-hr/core/rules/format';
 import { RADIUS, SPACE, themed, type Tone } from '../../theme';
 import Badge from './Badge';
 import Icon, { type IconName } from './Icon';
@@ -26,10 +28,13 @@ export default function MenuRow({
 }: Props): ReactElement {
   const styles = useStyles();
   const { press } = usePress(onPress);
+  const countId = useId();
   const ink = current ? 'blue' : tone;
   return (
     <Tappable
       aria-current={current ? 'page' : undefined}
+      aria-describedby={count ? countId : undefined}
+      accessibilityHint={count ? `${count} waiting` : undefined}
       style={[styles.row, current && styles.current]}
       onPress={press}
     >
@@ -37,7 +42,11 @@ export default function MenuRow({
       <Text kind="row" tone={ink} grow>
         {label}
       </Text>
-      {count ? <Badge label={String(count)} tone="red" /> : null}
+      {count ? (
+        <View id={countId} aria-hidden>
+          <Badge label={formatCount(count)} tone="red" />
+        </View>
+      ) : null}
     </Tappable>
   );
 }

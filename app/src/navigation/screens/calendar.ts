@@ -6,4 +6,18 @@ export const calendarScreens = {
     allow: 'branches.manage',
     menu: { section: 'Settings', label: 'Branches', icon: 'business-outline' },
   }),
+  Branch: screen(() => import('../../screens/admin/BranchScreen'), {
+    path: 'branches/:id',
+    allow: 'branches.manage',
+  }),
+  Holidays: screen(() => import('../../screens/shared/HolidaysScreen'), {
+    path: 'holidays',
+    allow: 'branches.read',
+    menu: { section: 'School', label: 'Holidays', icon: 'flag-outline' },
+  }),
+  Schedule: screen(() => import('../../screens/admin/ScheduleScreen'), {
+    path: 'people/:employeeId/schedule',
+    allow: 'people.manage',
+    ofEmployee: { label: 'Schedule and branch', icon: 'time-outline' },
+  }),
 };

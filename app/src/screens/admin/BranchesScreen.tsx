@@ -1,23 +1,25 @@
 import { useState, type ReactElement } from 'react';
-import type { Branch } from '@school-hr/core/contract/branches';
-import { formatDistance } from '@school-hr/core/rules/format';
+import { describeWeek } from '@school-hr/core/rules/weekWords';
 import BranchSheet from '../../components/calendar/BranchSheet';
 import IconButton from '../../components/common/IconButton';
 import IconDisc from '../../components/common/IconDisc';
 import ListRow from '../../components/common/ListRow';
 import PagedList from '../../components/common/PagedList';
 import Screen from '../../components/common/Screen';
+import { go } from '../../navigation/go';
 import { useBranches } from '../../services/branches';
 import { useReach } from '../../store/profile';
 
 export default function BranchesScreen(): ReactElement {
-  const [sheet, setSheet] = useState<{ branch?: Branch }>();
+  const [isAdding, setAdding] = useState(false);
   const mayAdd = useReach('institution.manage');
   return (
     <Screen
       title="Branches"
       fixed
-      actions={mayAdd && <IconButton icon="add" label="Add branch" onPress={() => setSheet({})} />}
+      actions={
+        mayAdd && <IconButton icon="add" label="Add branch" onPress={() => setAdding(true)} />
+      }
     >
       <PagedList
         list={useBranches()}
@@ -29,17 +31,13 @@ export default function BranchesScreen(): ReactElement {
         renderRow={branch => (
           <ListRow
             title={branch.name}
-            details={[
-              `Starts ${branch.workStart}`,
-              `${branch.graceMin} min grace`,
-              `${formatDistance(branch.radiusM)} radius`,
-            ]}
+            details={[describeWeek(branch.week, branch.weekdayOffs), `Starts ${branch.workStart}`]}
             leading={<IconDisc icon="business-outline" />}
-            onPress={() => setSheet({ branch })}
+            onPress={() => go('Branch', { id: branch.id })}
           />
         )}
       />
-      {sheet && <BranchSheet {...sheet} onClose={() => setSheet(undefined)} />}
+      {isAdding && <BranchSheet onClose={() => setAdding(false)} />}
     </Screen>
   );
 }

@@ -1,3 +1,8 @@
+import { approvalRoutes } from '@school-hr/core/contract/approvals';
 import type { Feature } from '../../feature';
+import { endpoint } from '../../http/endpoint';
+import { listApprovals } from './queue';
 
-export const approvals: Feature = { endpoints: [] };
+export { countApprovals } from './queue';
+
+export const approvals: Feature = { endpoints: [endpoint(approvalRoutes.list, listApprovals)] };

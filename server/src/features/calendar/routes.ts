@@ -1,8 +1,10 @@
 import { branchRoutes } from '@school-hr/core/contract/branches';
 import { holidayRoutes } from '@school-hr/core/contract/holidays';
+import { scheduleRoutes } from '@school-hr/core/contract/schedules';
 import { endpoint, type Endpoint } from '../../http/endpoint';
 import { addBranch, editBranch, listBranches, readBranch } from './branches';
 import { addHoliday, editHoliday, listHolidays, removeHoliday } from './holidays';
+import { readBranchMonth, readEmployeeMonth, readPostings, readTerms } from './schedules';
 
 export const endpoints: Endpoint[] = [
   endpoint(branchRoutes.list, listBranches),
@@ -16,4 +18,10 @@ export const endpoints: Endpoint[] = [
     await removeHoliday(work, id);
     return {};
   }),
+  endpoint(scheduleRoutes.terms, (work, { id }) => readTerms(work, id)),
+  endpoint(scheduleRoutes.branchMonth, (work, { id, month }) => readBranchMonth(work, id, month)),
+  endpoint(scheduleRoutes.postings, (work, { id }) => readPostings(work, id)),
+  endpoint(scheduleRoutes.employeeMonth, (work, { id, month }) =>
+    readEmployeeMonth(work, id, month),
+  ),
 ];
