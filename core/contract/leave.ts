@@ -123,7 +123,9 @@ export const leaveRoutes = {
     summary: 'What a request would do if it were approved now',
     action: 'leave.use',
     input: leavePlan,
-    output: leaveEffect,
+    output: leaveEffect.extend({
+      obstacle: z.string().nullable().describe('Why it would be refused'),
+    }),
   }),
   apply: route({
     method: 'POST',

@@ -27,7 +27,15 @@ export type LeaveType = z.infer<typeof leaveType>;
 
 export const leaveYear = z.object({ start: z.string(), end: z.string() });
 
-const leaveYearSetting = z.object({ startMonth: z.number(), current: leaveYear, next: leaveYear });
+const leaveYearSetting = z.object({
+  startMonth: z.number(),
+  current: leaveYear,
+  next: leaveYear,
+  starts: z
+    .array(z.object({ startsOn: z.string(), month: z.number() }))
+    .readonly()
+    .describe('Each month in which years have started, and from when'),
+});
 export type LeaveYearSetting = z.infer<typeof leaveYearSetting>;
 
 export const leaveTypeRoutes = {

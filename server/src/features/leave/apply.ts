@@ -1,13 +1,12 @@
-import type { LeaveEffect, LeaveRequest, leaveRoutes } from '@school-hr/core/contract/leave';
-import type { InputOf } from '@school-hr/core/contract/route';
+import type { LeaveRequest, leaveRoutes } from '@school-hr/core/contract/leave';
+import type { InputOf, ReplyOf } from '@school-hr/core/contract/route';
 import { plural } from '@school-hr/core/rules/format';
 import { charge, unpaidDays } from '@school-hr/core/rules/leave/charging';
-import type { Span } from '@school-hr/core/rules/leave/counting';
 import { totalDays } from '@school-hr/core/rules/leave/ledger';
 import { assertMayDecide, loadDeciders } from '../../access/admins';
 import type { ScopedWork } from '../../access/scope';
 import { rowsOf, sql } from '../../db/sql';
-import { conflict, invalid } from '../../errors';
+import { conflict, invalid, type Refusal } from '../../errors';
 import { audit } from '../../work/audit';
 import { createOnce } from '../../work/createOnce';
 import { notify } from '../../work/notifications';
@@ -33,39 +32,55 @@ export async function insertRequests(work: Work, requests: readonly NewRequest[]
     from ${rowsOf(requests, { id: 'uuid', employeeId: 'uuid', typeId: 'uuid', start: 'date', end: 'date', half: 'text', state: 'text', days: 'numeric', unpaidDays: 'numeric', reason: 'text', reviewerId: 'uuid', comment: 'text', createdAt: 'timestamptz' })}`);
 }
 
-async function assertFree({ db }: Work, employeeId: string, span: Span): Promise<void> {
-  const clash = await db.first<Booking>(sql`
+export function announceRequest(
+  work: Work,
+  userIds: readonly string[],
+  employee: Employee,
+  request: Booking,
+): void {
+  const text = `${employee.name} requested ${plural(request.days, 'day')} of ${inWords(request)}.`;
+  notify(work, { userIds, kind: 'leave_requested', refId: request.id, text });
+}
+
+async function obstacleTo(
+  work: Work,
+  { books, employee, type, span }: Case,
+): Promise<Refusal | null> {
+  const clash = await work.db.first<Booking>(sql`
     select ${BOOKING_COLUMNS} from leave_requests r
-    where r.employee_id = ${employeeId} and ${standsBetween(span.start, span.end)}
+    where r.employee_id = ${employee.id} and ${standsBetween(span.start, span.end)}
       and (r.half <> ${span.half}) is not true`);
   if (clash) {
-    throw conflict(`These dates overlap the ${clash.state} ${inWords(clash)}.`);
+    return conflict(`These dates overlap the ${clash.state} ${inWords(clash)}.`);
   }
-}
-
-/** Refuses a plan that cannot be asked for. */
-async function examine(work: Work, employee: Employee, plan: Plan): Promise<Case> {
-  const { start, end, halfDay, half = 'first' } = plan;
-  const span = { start, end, half: halfDay ? half : null };
-  const type = await requireType(work, plan.typeId);
-  await assertFree(work, employee.id, span);
   if (type.archived) {
-    throw invalid('typeId', `${type.name} is no longer offered. Choose another type.`);
+    return invalid('typeId', `${type.name} is no longer offered. Choose another type.`);
   }
-  const books = await openBooks(work, [employee]);
-  if (totalDays(books.datesOf(employee, type, span)) === 0) {
-    throw invalid(
-      'start',
-      span.half === 'second'
-        ? 'There is no work in the second half of that day.'
-        : 'There is no working day in these dates.',
-    );
+  const dates = books.datesOf(employee, type, span);
+  if (totalDays(dates) > 0) {
+    return null;
   }
-  return { books, employee, type, span };
+  const causes = new Set(dates.map(({ off }) => off ?? 'Work ends at midday'));
+  return invalid('start', `There is no working day in these dates (${[...causes].join(', ')}).`);
 }
 
-export async function previewLeave(work: ScopedWork, plan: Plan): Promise<LeaveEffect> {
-  return effectOf(work, await examine(work, await requireEmployee(work, plan.employeeId), plan));
+async function caseOf(work: Work, employee: Employee, plan: Plan): Promise<Case> {
+  const { typeId, start, end, halfDay, half = 'first' } = plan;
+  return {
+    employee,
+    span: { start, end, half: halfDay ? half : null },
+    type: await requireType(work, typeId),
+    books: await openBooks(work, [employee]),
+  };
+}
+
+export async function previewLeave(
+  work: ScopedWork,
+  plan: Plan,
+): Promise<ReplyOf<typeof leaveRoutes.preview>> {
+  const asked = await caseOf(work, await requireEmployee(work, plan.employeeId), plan);
+  const obstacle = await obstacleTo(work, asked);
+  return { ...(await effectOf(work, asked)), obstacle: obstacle?.message ?? null };
 }
 
 async function addRequest(
@@ -80,7 +95,13 @@ async function addRequest(
   if (!isOwn) {
     await assertMayDecide(work, [employee], 'leave');
   }
-  const { books, type, span } = await examine(work, employee, plan);
+  const asked = await caseOf(work, employee, plan);
+  const obstacle = await obstacleTo(work, asked);
+  if (obstacle) {
+    throw obstacle;
+  }
+
+  const { books, type, span } = asked;
   const dates = books.datesOf(employee, type, span);
   const days = totalDays(dates);
   const request: NewRequest = {
@@ -105,12 +126,7 @@ async function addRequest(
   });
 
   if (isOwn) {
-    notify(work, {
-      userIds: (await loadDeciders(work))(employee),
-      kind: 'leave_requested',
-      refId: id,
-      text: `${employee.name} requested ${plural(days, 'day')} of ${inWords(span)}.`,
-    });
+    announceRequest(work, (await loadDeciders(work))(employee), employee, request);
   } else {
     await recount(work, [employee], [request]);
     notify(work, {

@@ -11,7 +11,12 @@ import { loadYearStarts } from './policy';
 export async function readLeaveYear(work: Work): Promise<LeaveYearSetting> {
   const starts = await loadYearStarts(work);
   const current = leaveYearOf(starts, work.today);
-  return { startMonth: inForce(starts, FOREVER).month, current, next: yearAfter(starts, current) };
+  return {
+    starts,
+    startMonth: inForce(starts, FOREVER).month,
+    current,
+    next: yearAfter(starts, current),
+  };
 }
 
 /** Once a past year has leave in it, the years so far stay as they are and a short one follows. */
@@ -26,7 +31,7 @@ export async function setLeaveYear(work: Work, month: number): Promise<LeaveYear
     select 1 from leave_types t join leave_entries l on l.type_id = t.id
     where t.institution_id = ${institution.id} and l.date < ${setting.current.start} limit 1`);
   const starts = hasPast
-    ? changeFrom(await loadYearStarts(work), setting.next.start, { month })
+    ? changeFrom(setting.starts, setting.next.start, { month })
     : [{ startsOn: BEGINNING, month }];
 
   await db.run(sql`delete from leave_year_starts where institution_id = ${institution.id}`);

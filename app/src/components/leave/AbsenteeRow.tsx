@@ -1,0 +1,24 @@
+import type { ReactElement } from 'react';
+import type { Absentee } from '@school-hr/core/contract/leave';
+import Avatar from '../common/Avatar';
+import Badge from '../common/Badge';
+import ListRow from '../common/ListRow';
+import { describeSpan, STATE_LOOKS } from './wording';
+
+interface Props {
+  absentee: Absentee;
+  onPress?(): void;
+}
+
+export default function AbsenteeRow({ absentee, onPress }: Props): ReactElement {
+  const { employeeName, typeName, state } = absentee;
+  return (
+    <ListRow
+      title={employeeName}
+      details={[typeName, describeSpan(absentee)]}
+      leading={<Avatar name={employeeName} size={36} />}
+      trailing={state === 'pending' ? <Badge {...STATE_LOOKS.pending} /> : undefined}
+      onPress={onPress}
+    />
+  );
+}
