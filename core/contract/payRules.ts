@@ -41,6 +41,7 @@ export const payRuleFields = z.object({
   lastMonth: month.nullish(),
   formula,
 });
+export type PayRuleDraft = z.input<typeof payRuleFields>;
 
 const datedRule = z.object({
   id: z.string(),

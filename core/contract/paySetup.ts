@@ -1,30 +1,24 @@
 import * as z from 'zod';
-import {
-  amount,
-  byId,
-  date,
-  flag,
-  id,
-  line,
-  month,
-  nothing,
-  numberBetween,
-  prose,
-  wholeNumber,
-} from './fields';
+import { amount, byId, date, flag, id, line, month, nothing, prose, wholeNumber } from './fields';
 import { route } from './route';
 
-export const percentage = numberBetween(0.0001, 100).multipleOf(
-  0.0001,
-  'Use at most four decimals',
-);
+const PERCENT_LIMITS = 'Enter a percentage above 0, up to 100';
+export const percentage = z
+  .number(PERCENT_LIMITS)
+  .positive(PERCENT_LIMITS)
+  .max(100, PERCENT_LIMITS)
+  .multipleOf(0.0001, 'Use at most four decimals');
 
 export const areDistinct = (values: readonly unknown[]): boolean =>
   new Set(values).size === values.length;
 
 export const MOST_SALARY_PARTS = 8;
 
-const salarySplit = z
+export function totalPercent(parts: readonly { percent: number }[]): number {
+  return Number(parts.reduce((total, part) => total + (part.percent || 0), 0).toFixed(4));
+}
+
+export const salarySplit = z
   .array(z.object({ id, name: line(40), percent: percentage }))
   .max(MOST_SALARY_PARTS, `Use at most ${MOST_SALARY_PARTS} parts`)
   .refine(
@@ -34,9 +28,7 @@ const salarySplit = z
     'Give each part its own name',
   )
   .refine(
-    parts =>
-      parts.length === 0 ||
-      parts.reduce((total, part) => total + part.percent, 0).toFixed(4) === '100.0000',
+    parts => parts.length === 0 || totalPercent(parts) === 100,
     'The parts must add up to 100%',
   );
 
@@ -97,7 +89,7 @@ export type EmployeePay = z.infer<typeof employeePay>;
 
 export const groupRevisionFields = z.object({
   from: date,
-  percent: z.coerce.number<number>('Enter a percentage').pipe(percentage),
+  percent: z.coerce.number<number>(PERCENT_LIMITS).pipe(percentage),
   branchId: id.nullish(),
   department: prose(120).nullish(),
   roundTo: z.coerce

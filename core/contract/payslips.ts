@@ -59,6 +59,6 @@ export const payslipRoutes = {
     summary: 'The days that will cost pay this month, and last month’s until it is published',
     action: 'payslips.read',
     input: z.object({ employeeId: id.optional() }),
-    output: z.object({ months: z.array(monthSoFar) }),
+    output: z.object({ name: z.string(), months: z.array(monthSoFar) }),
   }),
 };

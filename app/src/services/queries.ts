@@ -32,9 +32,10 @@ type ItemOf<R extends Route> = ReplyOf<R> extends Page<infer Item> ? Item : neve
 
 /**
  * Whether a copy is stored on the device, for use offline. Other people's pay and bank details are
- * `never`; one's own pay is `onPhones`. A function stores the copy with such fields taken out.
+ * `never`; `ownOnPhones` stores a record only if its `employeeId` is the user's. A function stores
+ * the copy with such fields taken out.
  */
-type Keep<Data> = 'always' | 'onPhones' | 'never' | ((data: Data) => Data);
+type Keep<Data> = 'always' | 'onPhones' | 'ownOnPhones' | 'never' | ((data: Data) => Data);
 
 interface Snapshot<Data> {
   key: string;
@@ -58,10 +59,20 @@ function settle<Data>(reply: Promise<Data>): Promise<{ data: Data } | { error: F
   );
 }
 
+type Copier<Data> = (data: Data) => Data | undefined;
+
+function ifOwn<Data>(data: Data): Data | undefined {
+  const { employeeId } = data as { employeeId: string };
+  return employeeId === store.getState().account.profile?.employeeId ? data : undefined;
+}
+
 /** What makes the device's copy, or null if there is to be none. */
-function copier<Data>(keep: Keep<Data>): ((data: Data) => Data) | null {
+function copier<Data>(keep: Keep<Data>): Copier<Data> | null {
   if (typeof keep === 'function') {
     return keep;
+  }
+  if (keep === 'ownOnPhones' && IS_PHONE_APP) {
+    return ifOwn;
   }
   return keep === 'always' || (keep === 'onPhones' && IS_PHONE_APP) ? data => data : null;
 }
@@ -70,7 +81,7 @@ function copier<Data>(keep: Keep<Data>): ((data: Data) => Data) | null {
 function useLastKnown<Data>(
   key: string,
   live: Live<Data>,
-  copyOf: ((data: Data) => Data) | null,
+  copyOf: Copier<Data> | null,
 ): Query<Data> {
   const { data, fulfilledTimeStamp: fetchedAt, isFetching } = live;
   const failure = live.error ? asFailure(live.error) : undefined;
@@ -88,10 +99,11 @@ function useLastKnown<Data>(
     if (!copyOf) {
       return;
     }
+    const toKeep = data === undefined ? undefined : copyOf(data);
     if (isDenied) {
       store.dispatch(copyDropped(key));
-    } else if (data !== undefined && fetchedAt && store.getState().account.profile) {
-      store.dispatch(copyKept({ key, fetchedAt, data: copyOf(data) }));
+    } else if (toKeep !== undefined && fetchedAt && store.getState().account.profile) {
+      store.dispatch(copyKept({ key, fetchedAt, data: toKeep }));
     }
   }, [key, data, fetchedAt, isDenied, copyOf]);
 
@@ -147,7 +159,11 @@ export function defineList<R extends Route>(
   }).endpoints[name];
   const copyItem = copier(keep);
   const copyOf =
-    copyItem && ((items: ItemOf<R>[]) => items.slice(0, MOST_ITEMS_KEPT).map(copyItem));
+    copyItem &&
+    ((items: ItemOf<R>[]) => {
+      const copies = items.slice(0, MOST_ITEMS_KEPT).map(copyItem);
+      return copies.every(copy => copy !== undefined) ? copies : undefined;
+    });
 
   return function useRoutePages(input) {
     const live = endpoint.useInfiniteQuery(input, { skip: !useContext(OnScreenContext) });

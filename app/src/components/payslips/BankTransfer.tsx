@@ -15,7 +15,7 @@ export default function BankTransfer({ run, onLeave }: RunExportsProps): ReactEl
   const money = useMoney();
   function openPay(employeeId: string): void {
     onLeave?.();
-    go('Person', { id: employeeId });
+    go('EmployeePay', { employeeId });
   }
   return (
     <Loaded query={useTransferSummary({ id: run.id })}>

@@ -4,9 +4,15 @@ export const payslipScreens = {
   Payslips: screen(() => import('../../screens/teacher/PayslipsScreen'), {
     path: 'payslips',
     allow: 'payslips.read',
+    menu: { section: 'My work', label: 'My payslips', icon: 'wallet-outline' },
+    ofEmployee: { label: 'Payslips', icon: 'wallet-outline' },
   }),
   Payslip: screen(() => import('../../screens/teacher/PayslipScreen'), {
     path: 'payslips/:id',
+    allow: 'payslips.read',
+  }),
+  PayslipPrint: screen(() => import('../../screens/teacher/PayslipPrintScreen'), {
+    path: 'payslips/:id/print',
     allow: 'payslips.read',
   }),
 };

@@ -3,7 +3,7 @@ import type { DatedRule, payRuleRoutes } from '@school-hr/core/contract/payRules
 import type { InputOf } from '@school-hr/core/contract/route';
 import { differences } from '@school-hr/core/rules/changes';
 import { addMonths, monthOf, type IsoMonth } from '@school-hr/core/rules/dates';
-import { describeFormula } from '@school-hr/core/rules/describeFormula';
+import { describeFormula } from '@school-hr/core/rules/describePay';
 import { formatMoney } from '@school-hr/core/rules/format';
 import { convertAmounts, type Formula } from '@school-hr/core/rules/payroll/payRules';
 import type { SalarySplit } from '@school-hr/core/rules/payroll/salary';

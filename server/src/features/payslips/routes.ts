@@ -11,6 +11,7 @@ import { endpoint, type Endpoint } from '../../http/endpoint';
 import { requireRun } from '../payroll';
 import { summarizeTransfer, transferFile } from './bankTransfer';
 import { payslipDocument } from './document';
+import { monthsSoFar } from './forecast';
 import { listPayslips, readPayslip } from './payslips';
 import { reportFile } from './reports';
 
@@ -19,6 +20,7 @@ export const endpoints: Endpoint[] = [
   endpoint(payslipRoutes.get, (work, { id }) => readPayslip(work, id)),
   endpoint(payslipRoutes.print, (work, { id }) => payslipDocument(work, id).then(htmlPage)),
   endpoint(payslipRoutes.pdf, (work, { id }) => payslipDocument(work, id).then(pdfFile)),
+  endpoint(payslipRoutes.forecast, (work, { employeeId }) => monthsSoFar(work, employeeId)),
   ...RUN_REPORTS.flatMap(report =>
     SHEET_FORMATS.map(format =>
       endpoint(reportRoute(report, format), (work, { id }) => reportFile(work, id, report, format)),

@@ -1,5 +1,8 @@
+import { plural } from './format';
+import { minorUnits, type Currency, type Money } from './money';
 import type { Formula } from './payroll/payRules';
 import type { SalarySplit } from './payroll/salary';
+import { figure } from './payroll/wording';
 
 /** "12% of earned Basic, at most ₹1,800.00" */
 export function describeFormula<Amount>(
@@ -27,4 +30,19 @@ export function describeFormula<Amount>(
     case 'yearly':
       return `${show(formula.amount)} a year`;
   }
+}
+
+/** "3 instalments of 6,000, then 2,000". Null while there is nothing to recover, or no way to. */
+export function describeInstalments(
+  owed: Money,
+  instalment: Money,
+  currency: Currency,
+): string | null {
+  if (owed <= 0 || instalment <= 0) {
+    return null;
+  }
+  const each = minorUnits(Math.min(instalment, owed));
+  const rest = minorUnits(owed % each);
+  const whole = `${plural((owed - rest) / each, 'instalment')} of ${figure(each, currency)}`;
+  return rest ? `${whole}, then ${figure(rest, currency)}` : whole;
 }

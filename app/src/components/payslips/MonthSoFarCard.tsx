@@ -1,0 +1,71 @@
+import { useState, type ReactElement } from 'react';
+import type { MonthSoFar } from '@school-hr/core/contract/payslips';
+import { monthOf } from '@school-hr/core/rules/dates';
+import { formatDay, formatMonth, plural } from '@school-hr/core/rules/format';
+import { go } from '../../navigation/go';
+import { useMoney, useProfile } from '../../store/profile';
+import Badge from '../common/Badge';
+import Button from '../common/Button';
+import Card from '../common/Card';
+import Fact from '../common/Fact';
+import Icon from '../common/Icon';
+import ListRow from '../common/ListRow';
+import Text from '../common/Text';
+
+const DAYS_SHOWN = 3;
+
+interface Props {
+  soFar: MonthSoFar;
+  employeeId?: string;
+}
+
+export default function MonthSoFarCard({ soFar, employeeId }: Props): ReactElement {
+  const money = useMoney();
+  const [showsAll, setShowsAll] = useState(false);
+  const { month, lopDays, lopDeduction, net, unpaidDays } = soFar;
+  const isThisMonth = month === monthOf(useProfile().today);
+  const badge = lopDays ? (
+    <Badge label={plural(lopDays, 'unpaid day')} tone="red" />
+  ) : (
+    <Badge label="No unpaid days" tone="emerald" icon="checkmark" />
+  );
+
+  return (
+    <Card title={isThisMonth ? 'This month so far' : `${formatMonth(month)} so far`} aside={badge}>
+      {unpaidDays.slice(0, showsAll ? undefined : DAYS_SHOWN).map(({ date, days, cause, cost }) => (
+        <ListRow
+          key={date + cause}
+          title={formatDay(date)}
+          details={[
+            cause === 'absent' ? 'Absent' : 'Unpaid leave',
+            days < 1 && 'Half day',
+            cause === 'absent' && 'Tap to correct',
+          ]}
+          trailing={
+            <>
+              <Text kind="row" tone="red">
+                {money(`-${cost}`)}
+              </Text>
+              <Icon name="chevron-forward" tone="quiet" size={16} />
+            </>
+          }
+          onPress={() =>
+            cause === 'absent'
+              ? go('MyAttendance', { employeeId, month, date })
+              : go('Leave', { employeeId })
+          }
+        />
+      ))}
+      {!showsAll && unpaidDays.length > DAYS_SHOWN && (
+        <Button label="Show every day" look="link" size="small" onPress={() => setShowsAll(true)} />
+      )}
+      {unpaidDays.length > 1 && (
+        <Fact label="Leave without pay" value={money(`-${lopDeduction}`)} tone="red" />
+      )}
+      <Fact label="Estimated net pay" value={money(net)} />
+      <Text kind="caption" tone="quiet">
+        Days still to come count as paid. One-off additions and deductions are not included.
+      </Text>
+    </Card>
+  );
+}
