@@ -137,7 +137,7 @@ create trigger run_is_final before update or delete on payroll_runs
   for each row when (old.state <> 'draft') execute function refuse_change_to_finalized_run();
 
 -- Once for each statement, so that a draft of 10,000 payslips pays for one check.
-create function refuse_change_to_finalized_payslips() returns trigger language plpgsql as $$
+create function refuse_change_within_finalized_run() returns trigger language plpgsql as $$
 begin
   if exists (
     select from payroll_runs where state <> 'draft' and id in (select distinct run_id from touched)
@@ -148,10 +148,14 @@ begin
 end $$;
 
 create trigger none_added after insert on payslips referencing new table as touched
-  for each statement execute function refuse_change_to_finalized_payslips();
+  for each statement execute function refuse_change_within_finalized_run();
 create trigger none_moved_in after update on payslips referencing new table as touched
-  for each statement execute function refuse_change_to_finalized_payslips();
+  for each statement execute function refuse_change_within_finalized_run();
 create trigger none_edited after update on payslips referencing old table as touched
-  for each statement execute function refuse_change_to_finalized_payslips();
+  for each statement execute function refuse_change_within_finalized_run();
 create trigger none_removed after delete on payslips referencing old table as touched
-  for each statement execute function refuse_change_to_finalized_payslips();
+  for each statement execute function refuse_change_within_finalized_run();
+create trigger none_edited after update on payroll_run_branches referencing old table as touched
+  for each statement execute function refuse_change_within_finalized_run();
+create trigger none_removed after delete on payroll_run_branches referencing old table as touched
+  for each statement execute function refuse_change_within_finalized_run();

@@ -5,4 +5,8 @@ export const payrollScreens = {
     path: 'payroll',
     allow: 'payroll.manage',
   }),
+  PayrollRun: screen(() => import('../../screens/admin/PayrollRunScreen'), {
+    path: 'payroll/runs/:id',
+    allow: 'payroll.manage',
+  }),
 };

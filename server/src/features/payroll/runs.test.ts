@@ -153,6 +153,7 @@ test('the database itself refuses to change a finalized run', async () => {
     `update payslips set run_id = '${id}' where run_id = '${march.id}'`,
     `delete from payslips where run_id = '${id}'`,
     `delete from employees where id = '${teacher.id}'`,
+    `delete from payroll_run_branches where run_id = '${id}'`,
     `update payroll_runs set state = 'draft', finalized_at = null, policy = null where id = '${id}'`,
     `delete from payroll_runs where id = '${id}'`,
   ]) {

@@ -1,0 +1,86 @@
+import { useState, type ReactElement } from 'react';
+import type { PayrollRun } from '@school-hr/core/contract/payroll';
+import type { Concern, RunPayslip } from '@school-hr/core/contract/payrollRuns';
+import { formatMonth } from '@school-hr/core/rules/format';
+import Awaiting from '../../components/common/Awaiting';
+import PagedList from '../../components/common/PagedList';
+import Screen from '../../components/common/Screen';
+import SearchBox from '../../components/common/SearchBox';
+import Section from '../../components/common/Section';
+import ConcernPills from '../../components/payroll/ConcernPills';
+import NeedsALook from '../../components/payroll/NeedsALook';
+import NextStep from '../../components/payroll/NextStep';
+import RunPayslipCard, { PAYSLIP_COLUMNS } from '../../components/payroll/RunPayslipCard';
+import RunPayslipSheet from '../../components/payroll/RunPayslipSheet';
+import RunSummary from '../../components/payroll/RunSummary';
+import RunTools from '../../components/payroll/RunTools';
+import { useSetParams } from '../../navigation/go';
+import { useRun, useRunPayslips } from '../../services/payroll';
+
+interface Params {
+  id: string;
+  q?: string;
+  concern?: Concern;
+}
+
+function RunPayslips({ run, q, concern }: Omit<Params, 'id'> & { run: PayrollRun }): ReactElement {
+  const setParams = useSetParams<Params>();
+  const [opened, setOpened] = useState<RunPayslip>();
+  const filter = (chosen?: Concern): void => setParams({ concern: chosen });
+  const header = (
+    <>
+      <RunSummary run={run} />
+      {run.state === 'draft' && <NeedsALook run={run} onShowFlagged={() => filter('flagged')} />}
+      <Section title="Payslips">
+        <ConcernPills run={run} value={concern} onChange={filter} />
+        <SearchBox
+          label="Search name, code or department"
+          initial={q}
+          onSearch={text => setParams({ q: text })}
+        />
+      </Section>
+    </>
+  );
+  return (
+    <>
+      <PagedList<RunPayslip>
+        list={useRunPayslips({ id: run.id, q, concern })}
+        header={header}
+        empty={{
+          icon: 'receipt-outline',
+          title: 'No payslips here',
+          hint: run.headcount
+            ? 'Try another name, or choose Everyone.'
+            : 'Nobody is to be paid for this month. Add staff in People, then recalculate.',
+        }}
+        table={{ columns: PAYSLIP_COLUMNS, selectedId: opened?.id, onPress: setOpened }}
+        renderRow={payslip => (
+          <RunPayslipCard payslip={payslip} onPress={() => setOpened(payslip)} />
+        )}
+      />
+      {opened && (
+        <RunPayslipSheet
+          payslip={opened}
+          onEdited={setOpened}
+          onClose={() => setOpened(undefined)}
+        />
+      )}
+    </>
+  );
+}
+
+export default function PayrollRunScreen({ id, ...filters }: Params): ReactElement {
+  const query = useRun({ id });
+  const run = query.data;
+  return (
+    <Screen
+      title={run ? formatMonth(run.month) : 'Payroll run'}
+      actions={run && <RunTools run={run} />}
+      footer={run?.canManage && run.state !== 'published' && <NextStep run={run} />}
+      fixed
+      broad
+    >
+      {run ? <RunPayslips run={run} {...filters} /> : <Awaiting query={query} />}
+    </Screen>
+  );
+}
