@@ -50,7 +50,7 @@ export const classRoutes = {
     path: '/classes',
     summary: 'The classes that have students; a teacher sees only their own',
     action: 'classes.mark',
-    input: z.object({ q: prose(60).optional(), branchId: id.optional(), ...paging }),
+    input: z.object({ q: prose(120).optional(), branchId: id.optional(), ...paging }),
     output: pageOf(schoolClass),
   }),
   get: route({
@@ -72,9 +72,9 @@ export const classRoutes = {
   rollCall: route({
     method: 'GET',
     path: '/classes/:classId/attendance',
-    summary: 'A class’s students and their marks on a date',
+    summary: 'A class’s students and their marks on a date, by default today',
     action: 'classes.mark',
-    input: z.object({ classId: id, date }),
+    input: z.object({ classId: id, date: date.optional() }),
     output: rollCall,
   }),
   mark: route({

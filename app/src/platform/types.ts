@@ -59,6 +59,11 @@ export interface SheetFrameProps {
   onClose(): void;
 }
 
+export interface PickedFile {
+  name: string;
+  bytes: Blob;
+}
+
 export interface MomentInputProps {
   mode: 'date' | 'time';
   label: string;

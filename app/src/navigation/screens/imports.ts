@@ -4,5 +4,6 @@ export const importScreens = {
   Import: screen(() => import('../../screens/admin/ImportScreen'), {
     path: 'import',
     allow: 'people.manage',
+    menu: { section: 'Settings', label: 'Import', icon: 'cloud-upload-outline' },
   }),
 };

@@ -39,7 +39,7 @@ async function loadRollCall(
 
 export async function readRollCall(
   work: ScopedWork,
-  { classId, date }: InputOf<typeof classRoutes.rollCall>,
+  { classId, date = work.today }: InputOf<typeof classRoutes.rollCall>,
 ): Promise<RollCall> {
   return loadRollCall(work, await requireClass(work, classId), date);
 }

@@ -69,8 +69,12 @@ export async function branchField(work: ScopedWork): Promise<Field<string>> {
   };
 }
 
+const MOST_NAMED = 20;
+
 /** "Asha, Ben, Chitra and 12 more" */
 export function firstFew(names: readonly string[]): string {
-  const listed = names.slice(0, 10).join(', ');
-  return names.length > 10 ? `${listed} and ${formatCount(names.length - 10)} more` : listed;
+  const listed = names.slice(0, MOST_NAMED).join(', ');
+  return names.length > MOST_NAMED
+    ? `${listed} and ${formatCount(names.length - MOST_NAMED)} more`
+    : listed;
 }
