@@ -23,7 +23,7 @@ export default function AcknowledgeSheet({ id, result, onClose }: Props): ReactE
     <FormSheet
       title={acknowledgedOn ? 'Reply' : 'Acknowledge result'}
       form={form}
-      action={acknowledgedOn ? 'Send' : 'Acknowledge'}
+      action={acknowledgedOn ? 'Send' : 'Confirm'}
       onClose={onClose}
     >
       {!acknowledgedOn && <Text>This says that you have read it, not that you agree with it.</Text>}

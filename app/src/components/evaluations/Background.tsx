@@ -10,6 +10,17 @@ import Goals from './Goals';
 
 const percent = (rate: number | null): string => (rate === null ? '–' : `${rate}%`);
 
+function daysText({
+  present,
+  late,
+  absent,
+  onLeave,
+}: NonNullable<ScoreSheet['attendance']>): string {
+  return present + late + absent + onLeave
+    ? `${plural(present, 'day')} on time · ${late} late · ${absent} absent · ${onLeave} on leave`
+    : 'No attendance is recorded in this period.';
+}
+
 /** What is already known about the person: the period's attendance, the last result and its goals. */
 export default function Background({
   sheet: { attendance, lastResult },
@@ -26,7 +37,7 @@ export default function Background({
       </Row>
       {attendance && (
         <Text kind="caption" tone="quiet" align="center">
-          {`${plural(attendance.present, 'day')} on time · ${attendance.late} late · ${attendance.absent} absent · ${attendance.onLeave} on leave`}
+          {daysText(attendance)}
         </Text>
       )}
       {lastResult && (

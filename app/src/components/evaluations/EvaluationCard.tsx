@@ -11,19 +11,20 @@ import DeleteButton from '../common/DeleteButton';
 import NameCell from '../common/NameCell';
 import Row from '../common/Row';
 import AmendmentNote from './AmendmentNote';
+import { UNSUBMITTED } from './looks';
 import ReturnSheet from './ReturnSheet';
 import ReviseSheet from './ReviseSheet';
 import Standing from './Standing';
 import WrittenAnswers from './WrittenAnswers';
 
-/** One form to read, with whatever this user may do to it. */
-export default function EvaluationCard({
-  evaluation,
-  criteria,
-}: {
+interface Props {
   evaluation: Evaluation;
   criteria: Criterion[];
-}): ReactElement {
+  brief?: boolean;
+}
+
+/** One form to read, with whatever this user may do to it. */
+export default function EvaluationCard({ evaluation, criteria, brief }: Props): ReactElement {
   const { id, evaluatorName, isSelf, submitted, returnReason, amendments, may } = evaluation;
   const [sheet, setSheet] = useState<'revise' | 'return'>();
   const closeSheet = (): void => setSheet(undefined);
@@ -35,13 +36,10 @@ export default function EvaluationCard({
           name={evaluatorName}
           detail={isSelf ? 'Self-review, not part of the total' : 'Evaluator'}
         />
-        <Standing
-          total={evaluation.total}
-          badge={submitted ? undefined : { label: 'Not submitted', tone: 'amber' }}
-        />
+        <Standing total={evaluation.total} badge={submitted ? undefined : UNSUBMITTED} />
       </Row>
       {returnReason ? <Callout tone="amber" title="Returned" text={returnReason} /> : null}
-      <WrittenAnswers written={evaluation} />
+      <WrittenAnswers written={evaluation} brief={brief} />
       {amendments.map((amendment, index) => (
         <AmendmentNote key={index} {...amendment} />
       ))}

@@ -24,8 +24,8 @@ export default function EvaluationTasks({
       {results.map(({ id, cycleName }) => (
         <ListRow
           key={id}
-          title="Your evaluation is ready"
-          details={[cycleName, 'Read and acknowledge']}
+          title="Your result is ready to read"
+          details={[cycleName]}
           leading={<IconDisc icon="ribbon-outline" tone="emerald" />}
           onPress={() => go('Evaluation', { id })}
         />

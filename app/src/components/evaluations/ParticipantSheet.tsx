@@ -9,7 +9,7 @@ import Row from '../common/Row';
 import Section from '../common/Section';
 import Sheet from '../common/Sheet';
 import Text from '../common/Text';
-import { postOf, stageLook } from './looks';
+import { postOf, stageLook, UNSUBMITTED } from './looks';
 import NameEvaluatorSheet from './NameEvaluatorSheet';
 import Standing from './Standing';
 
@@ -52,12 +52,7 @@ export default function ParticipantSheet({ cycleId, person, onClose }: Props): R
             key={id}
             title={isSelf ? 'Self-review' : evaluatorName}
             leading={<Avatar name={evaluatorName} />}
-            trailing={
-              <Standing
-                total={total}
-                badge={submitted ? undefined : { label: 'Not submitted', tone: 'amber' }}
-              />
-            }
+            trailing={<Standing total={total} badge={submitted ? undefined : UNSUBMITTED} />}
             onPress={() => openForm(id)}
           />
         ))}

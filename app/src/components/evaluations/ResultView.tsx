@@ -41,6 +41,7 @@ export default function ResultView({ id }: { id: string }): ReactElement {
                 key={evaluation.id}
                 evaluation={evaluation}
                 criteria={result.criteria}
+                brief={evaluation.isSelf || result.evaluations.length === 1}
               />
             ))}
             <Trend results={result.trend} />

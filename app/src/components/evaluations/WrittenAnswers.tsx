@@ -6,12 +6,19 @@ import Stack from '../common/Stack';
 import Text from '../common/Text';
 import Goals from './Goals';
 
-export default function WrittenAnswers({ written }: { written: Written }): ReactElement {
+interface Props {
+  written: Written;
+  /** Leaves out the scores that have no comment, where bars already show them. */
+  brief?: boolean;
+}
+
+export default function WrittenAnswers({ written, brief }: Props): ReactElement {
   const { scores, comment, goals } = written;
+  const shown = scores.filter(each => !brief || each.comment);
   return (
     <>
       {comment ? <Text selectable>{comment}</Text> : null}
-      {scores.map(({ criterion, score, comment: remark }) => (
+      {shown.map(({ criterion, score, comment: remark }) => (
         <Stack key={criterion} gap="none">
           <Fact label={criterion} value={score ? `${scoreName(score)} · ${score}` : 'Not scored'} />
           {remark ? <Text selectable>{`“${remark}”`}</Text> : null}

@@ -11,6 +11,8 @@ const STAGE_TONES: Record<Stage, Tone> = {
   acknowledged: 'emerald',
 };
 
+export const UNSUBMITTED: BadgeLook = { label: 'Not submitted', tone: 'amber' };
+
 export function stageLook(stage: Stage): BadgeLook {
   return { label: STAGE_NAMES[stage], tone: STAGE_TONES[stage] };
 }

@@ -9,6 +9,7 @@ import IconDisc from '../../components/common/IconDisc';
 import ListRow from '../../components/common/ListRow';
 import Loaded from '../../components/common/Loaded';
 import Screen from '../../components/common/Screen';
+import Stack from '../../components/common/Stack';
 import CycleActions from '../../components/evaluations/CycleActions';
 import CycleCharts from '../../components/evaluations/CycleCharts';
 import CycleProgress from '../../components/evaluations/CycleProgress';
@@ -69,11 +70,13 @@ export default function CycleScreen({ id, branchId }: Params): ReactElement {
             <CycleActions cycle={cycle} overview={overview} branchId={branchId} />
             <CycleCharts overview={overview} />
             {cycle.may.edit && overview.stages.released + overview.stages.acknowledged === 0 && (
-              <DeleteButton
-                thing={cycle.name}
-                consequence="Every form in it is deleted too, for good."
-                onDelete={() => removeCycle({ id }).then(goBack)}
-              />
+              <Stack align="flex-end">
+                <DeleteButton
+                  thing={cycle.name}
+                  consequence="Every form in it is deleted too, for good."
+                  onDelete={() => removeCycle({ id }).then(goBack)}
+                />
+              </Stack>
             )}
           </>
         )}

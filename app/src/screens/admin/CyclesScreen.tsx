@@ -39,9 +39,9 @@ export default function CyclesScreen(): ReactElement {
           <ListRow
             title={cycle.name}
             details={[
-              formatRange(cycle.periodStart, cycle.periodEnd),
+              (cycle.state === 'open' && dueText(cycle)) ||
+                formatRange(cycle.periodStart, cycle.periodEnd),
               cycle.branchName,
-              cycle.state === 'open' && dueText(cycle),
             ]}
             leading={<IconDisc icon="podium-outline" tone={cycleLook(cycle, today).tone} />}
             trailing={<Badge {...cycleLook(cycle, today)} />}

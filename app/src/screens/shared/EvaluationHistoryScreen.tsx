@@ -44,9 +44,14 @@ export default function EvaluationHistoryScreen({
         renderRow={({ id, cycleName, periodStart, periodEnd, total, acknowledgedOn }) => (
           <ListRow
             title={cycleName}
-            details={[formatRange(periodStart, periodEnd), !acknowledgedOn && 'Not acknowledged']}
+            details={[formatRange(periodStart, periodEnd)]}
             leading={<IconDisc icon="ribbon-outline" />}
-            trailing={<Standing total={total} />}
+            trailing={
+              <Standing
+                total={total}
+                badge={acknowledgedOn ? undefined : { label: 'To acknowledge', tone: 'amber' }}
+              />
+            }
             onPress={() => go('Evaluation', { id })}
           />
         )}

@@ -23,7 +23,7 @@ async function answersAbout({ id }, user) {
 }
 
 test.each(['branch_admin', 'admin'])(
-  'a %s learns nothing of their own unreleased score',
+  'the %s learns nothing of their own unreleased score',
   async role => {
     await admin.patch(path, { selfReview: true });
     const subject = await school.hire({ role });

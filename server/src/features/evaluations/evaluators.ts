@@ -40,7 +40,6 @@ export async function nameEvaluator(
   if (employeeIds?.includes(evaluator.id)) {
     throw invalid('evaluatorEmployeeId', 'Nobody can be their own evaluator.');
   }
-  // An admin who had begun unnamed keeps their form, and is not counted again.
   const named = await work.db.run(sql`
     insert into evaluations
       (id, institution_id, cycle_id, employee_id, evaluator_id, evaluator_name, is_named, created_at)
@@ -48,7 +47,8 @@ export async function nameEvaluator(
       true, ${work.now}
     from ${roster(cycle)}
     where ${people} and ${takesPart(work, cycle)} and r.released_on is null and e.id <> ${evaluator.id}
-    on conflict do nothing`);
+    on conflict (cycle_id, employee_id, evaluator_id)
+      do update set is_named = true where not evaluations.is_named`);
   if (named > 0) {
     audit(work, {
       action: 'evaluator.named',

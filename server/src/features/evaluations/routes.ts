@@ -16,8 +16,9 @@ import { release } from './release';
 import { remind } from './reminders';
 import { acknowledge, readResult } from './results';
 import { readScoreSheet } from './scoreSheet';
-import { editForm, removeForm, returnForm, saveForm } from './scoring';
+import { editForm, saveForm } from './scoring';
 import { loadViewer } from './viewer';
+import { removeForm, returnForm } from './withdraw';
 import { listScoring, listTasks, readProgress } from './worklist';
 
 export const endpoints: Endpoint[] = [

@@ -4,29 +4,15 @@ import { differences, isEmpty } from '@school-hr/core/rules/changes';
 import type { ScopedWork } from '../../access/scope';
 import { sql, when } from '../../db/sql';
 import { conflict, forbidden, invalid } from '../../errors';
-import { audit } from '../../work/audit';
 import { createOnce } from '../../work/createOnce';
 import { notify } from '../../work/notifications';
 import { toAnswers, toWritten, type Answers } from './answers';
+import { auditForm } from './auditForm';
 import { lockForm, presentForm, requireForm, rightsTo, type Form } from './forms';
 import { assertStillOpen, requireOwnForm } from './ownForm';
 import { loadViewer, type Viewer } from './viewer';
 
 type Entries = Answers & { submitted: boolean };
-
-/** An Admin reads the trail about themselves too, so it never holds a score, a comment or a reason. */
-function record(
-  work: ScopedWork,
-  verb: string,
-  form: Pick<Form, 'id' | 'userId' | 'cycleName'>,
-): void {
-  audit(work, {
-    action: `evaluation.${verb}`,
-    recordId: form.id,
-    subjectId: form.userId,
-    after: { cycle: form.cycleName },
-  });
-}
 
 async function store({ db }: ScopedWork, id: string, entries: Entries): Promise<void> {
   await db.run(sql`
@@ -56,7 +42,7 @@ async function rewrite(
   await store(work, form.id, entries);
   // A draft saves itself every few seconds, which would drown the trail.
   if (form.submitted || entries.submitted) {
-    record(work, form.submitted ? 'edited' : 'submitted', form);
+    auditForm(work, form.submitted ? 'edited' : 'submitted', form);
   }
 }
 
@@ -84,7 +70,7 @@ async function amend(
   await work.db.run(sql`
     update evaluation_results set acknowledged_on = null
     where cycle_id = ${form.cycleId} and employee_id = ${form.employeeId}`);
-  record(work, 'amended', form);
+  auditForm(work, 'amended', form);
   notify(work, {
     userIds: [form.userId],
     kind: 'evaluation_amended',
@@ -112,7 +98,7 @@ export async function saveForm(
         ${actor.name}, ${own.isSelf}, ${entries.scores}, ${entries.remarks}, ${entries.points},
         ${entries.comment}, ${entries.goals}, ${submitted}, ${work.now})`);
     const started = { id, userId: person.userId, cycleName: cycle.name };
-    record(work, submitted ? 'submitted' : 'started', started);
+    auditForm(work, submitted ? 'submitted' : 'started', started);
   }
 
   if (form && form.id !== input.id) {
@@ -140,46 +126,4 @@ export async function editForm(
   const entries = { ...toAnswers(form.criteria, fields, submitted), submitted };
   await (mayAmend ? amend(work, form, entries, reason) : rewrite(work, viewer, form, entries));
   return presentForm(viewer, await requireForm(work, id));
-}
-
-export async function returnForm(
-  work: ScopedWork,
-  { id, reason }: InputOf<typeof evaluationRoutes.return>,
-): Promise<Evaluation> {
-  const form = await lockForm(work, id);
-  const viewer = await loadViewer(work);
-  if (!viewer.judges(form)) {
-    throw forbidden('Ask another Admin to return this evaluation.');
-  }
-  if (!rightsTo(viewer, form).return) {
-    throw conflict('Only someone else’s submitted, unreleased evaluation can be returned.');
-  }
-  const returned = await work.db.run(sql`
-    update evaluations set submitted = false, return_reason = ${reason}
-    where id = ${id}
-      and exists (select from users where id = evaluator_id and active_until >= ${work.today})`);
-  if (!returned) {
-    throw conflict(`${form.evaluatorName} has left. Keep this evaluation or delete it.`);
-  }
-  record(work, 'returned', form);
-  const what = form.isSelf ? 'self-review' : `evaluation of ${form.employeeName}`;
-  notify(work, {
-    userIds: [form.evaluatorId],
-    kind: 'evaluation_returned',
-    refId: id,
-    text: `${work.actor.name} returned your ${what}.`,
-  });
-  return presentForm(viewer, await requireForm(work, id));
-}
-
-export async function removeForm(work: ScopedWork, id: string): Promise<void> {
-  const form = await lockForm(work, id);
-  const viewer = await loadViewer(work);
-  if (!rightsTo(viewer, form).remove) {
-    throw form.released && viewer.judges(form)
-      ? conflict('A released evaluation cannot be deleted. Amend it instead.')
-      : forbidden('You cannot delete this evaluation.');
-  }
-  await work.db.run(sql`delete from evaluations where id = ${id}`);
-  record(work, 'deleted', form);
 }

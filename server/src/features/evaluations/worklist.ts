@@ -69,7 +69,7 @@ export async function listScoring(
   return mapPage(page, row => ({ ...row, total: totalOf(row.points) }));
 }
 
-/** Who follows this person on the user's to-do list, going round to its top after the last. */
+/** The colleague after this person on the user's to-do list, going round to its top after the last. */
 export async function nextToScore(
   work: ScopedWork,
   viewer: Viewer,
@@ -79,7 +79,8 @@ export async function nextToScore(
   const { from, among, toDo } = worklist(work, viewer, cycle);
   const first = (side: Sql): Sql => sql`(
     select e.id from ${from}
-    where ${among} and ${toDo} and (lower(u.name), u.id) ${side} (lower(${name}), ${userId})
+    where ${among} and ${toDo} and u.id <> ${viewer.userId}
+      and (lower(u.name), u.id) ${side} (lower(${name}), ${userId})
     order by lower(u.name), u.id limit 1)`;
   const next = await work.db.one<{ id: string | null }>(
     sql`select coalesce(${first(sql`>`)}, ${first(sql`<`)}) as id`,
