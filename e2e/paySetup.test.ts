@@ -24,9 +24,9 @@ test('an Admin splits gross and sets up a provident fund by its live example', a
   await choose(page, 'Percent');
   await fill(page, { 'Name on the payslip': 'Provident fund', Percentage: '12' });
   await choose(page, 'Basic');
-  await expect(seen(page, '₹1,800.00')).toBeVisible();
+  await expect(seen(page, 'Example: ₹1,800.00')).toBeVisible();
   await choose(page, '2 of 20 days unpaid');
-  await expect(seen(page, '₹1,620.00')).toBeVisible();
+  await expect(seen(page, 'Example: ₹1,620.00')).toBeVisible();
   await press(page, 'Save');
 
   await press(page, /Provident fund.*12% of earned Basic/);

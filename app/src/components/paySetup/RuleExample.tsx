@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { formula as formulaFields, type PayRuleDraft } from '@school-hr/core/contract/payRules';
 import { earlier } from '@school-hr/core/rules/dates';
 import { parseMoney, toDecimal, ZERO } from '@school-hr/core/rules/money';
@@ -7,27 +7,21 @@ import { evaluateExample } from '@school-hr/core/rules/payroll/formulas';
 import { convertAmounts } from '@school-hr/core/rules/payroll/payRules';
 import { usePaySettings } from '../../services/paySetup';
 import { useMoney } from '../../store/profile';
-import Card from '../common/Card';
-import Pills from '../common/Pills';
-import Stack from '../common/Stack';
-import Text from '../common/Text';
-import BareInput from '../form/BareInput';
-import Field from '../form/Field';
+import Callout from '../common/Callout';
+import type { ExampleMonth } from './ExampleFields';
 import { useCurrency } from './useCurrency';
-import { RULE_LOOKS } from './wording';
 
-const MONTHS = [
-  { value: 0, label: 'A full month' },
-  { value: 2, label: '2 of 20 days unpaid' },
-];
+interface Props {
+  rule: PayRuleDraft;
+  example: ExampleMonth;
+}
 
 /** Tries the rule as typed on an imagined month, with the calculation that a run uses. */
-export default function RuleExample({ rule }: { rule: PayRuleDraft }): ReactElement {
+export default function RuleExample({ rule, example }: Props): ReactElement {
   const money = useMoney();
   const currency = useCurrency();
   const { split = [], financialYearStart = 1 } = usePaySettings({}).data ?? {};
-  const [salary, setSalary] = useState('30000');
-  const [unpaidDays, setUnpaidDays] = useState(0);
+  const { salary, unpaidDays } = example;
 
   const formula = formulaFields.safeParse(rule.formula).data;
   const monthlySalary = parseMoney(salary.trim(), currency);
@@ -42,34 +36,13 @@ export default function RuleExample({ rule }: { rule: PayRuleDraft }): ReactElem
       { currency, split, monthlySalary, unpaidDays, monthsLeft },
     );
 
-  return (
-    <Card title="Example" tone="blue">
-      <Field label="On a monthly gross of" boxed>
-        <BareInput
-          aria-label="On a monthly gross of"
-          inputMode="decimal"
-          maxLength={12}
-          value={salary}
-          onChangeText={setSalary}
-        />
-      </Field>
-      <Pills
-        label="Example month"
-        layout="wrap"
-        options={MONTHS}
-        value={unpaidDays}
-        onChange={setUnpaidDays}
-      />
-      <Stack gap="none" aria-live="polite">
-        {worked && (
-          <Text kind="figure" tone={RULE_LOOKS[rule.kind].tone}>
-            {money(toDecimal(worked.amount, currency))}
-          </Text>
-        )}
-        <Text tone="quiet">
-          {worked ? worked.working : 'Fill in the rule to see what it gives.'}
-        </Text>
-      </Stack>
-    </Card>
+  return worked ? (
+    <Callout
+      icon="calculator-outline"
+      title={`Example: ${money(toDecimal(worked.amount, currency))}`}
+      text={worked.working}
+    />
+  ) : (
+    <Callout icon="calculator-outline" tone="grey" text="Fill in the rule to see an example." />
   );
 }

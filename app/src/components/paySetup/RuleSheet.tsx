@@ -13,6 +13,7 @@ import MonthField from '../form/MonthField';
 import TextField from '../form/TextField';
 import { useSavingForm } from '../form/useSavingForm';
 import EmployeeField from '../people/EmployeeField';
+import ExampleFields from './ExampleFields';
 import FormulaFields, { BLANK_FORMULA } from './FormulaFields';
 import RuleExample from './RuleExample';
 import { ARREARS_HINT, RULE_LOOKS } from './wording';
@@ -32,6 +33,7 @@ interface Props {
 
 export default function RuleSheet({ rule, personal, employeeId, onClose }: Props): ReactElement {
   const [id] = useState(rule?.id ?? newId);
+  const [example, setExample] = useState({ salary: '30000', unpaidDays: 0 });
   const thisMonth = monthOf(useProfile().today);
   const form = useSavingForm({
     schema: personal ? personalRuleFields : payRuleFields,
@@ -56,7 +58,12 @@ export default function RuleSheet({ rule, personal, employeeId, onClose }: Props
     form.setValue('lastMonth', ends ? values.firstMonth : null, { shouldDirty: true });
 
   return (
-    <FormSheet title={rule ? 'Edit pay rule' : 'New pay rule'} form={form} onClose={onClose}>
+    <FormSheet
+      title={rule ? 'Edit pay rule' : 'New pay rule'}
+      form={form}
+      summary={<RuleExample rule={values} example={example} />}
+      onClose={onClose}
+    >
       <TextField form={form} name="name" label="Name on the payslip" />
       {!rule && <ChoiceField form={form} name="kind" label="Kind" options={KINDS} />}
       {!rule && !personal && <BranchField form={form} name="branchId" orAll />}
@@ -64,7 +71,7 @@ export default function RuleSheet({ rule, personal, employeeId, onClose }: Props
         <EmployeeField form={form} name="employeeId" label="Employee" />
       )}
       <FormulaFields form={form} />
-      <RuleExample rule={values} />
+      <ExampleFields example={example} onChange={setExample} />
       <MonthField
         form={form}
         name="firstMonth"

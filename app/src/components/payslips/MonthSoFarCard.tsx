@@ -10,20 +10,28 @@ import Card from '../common/Card';
 import Fact from '../common/Fact';
 import Icon from '../common/Icon';
 import ListRow from '../common/ListRow';
+import Pills from '../common/Pills';
 import Text from '../common/Text';
 
 const DAYS_SHOWN = 3;
 
 interface Props {
-  soFar: MonthSoFar;
+  /** Oldest first. */
+  months: readonly MonthSoFar[];
   employeeId?: string;
 }
 
-export default function MonthSoFarCard({ soFar, employeeId }: Props): ReactElement {
+export default function MonthSoFarCard({ months, employeeId }: Props): ReactElement | null {
   const money = useMoney();
   const [showsAll, setShowsAll] = useState(false);
+  const [chosen, setChosen] = useState<string>();
+  const thisMonth = monthOf(useProfile().today);
+  const soFar = months.find(({ month }) => month === chosen) ?? months.at(-1);
+  if (!soFar) {
+    return null;
+  }
   const { month, lopDays, lopDeduction, net, unpaidDays } = soFar;
-  const isThisMonth = month === monthOf(useProfile().today);
+  const options = months.map(open => ({ value: open.month, label: formatMonth(open.month) }));
   const badge = lopDays ? (
     <Badge label={plural(lopDays, 'unpaid day')} tone="red" />
   ) : (
@@ -31,7 +39,13 @@ export default function MonthSoFarCard({ soFar, employeeId }: Props): ReactEleme
   );
 
   return (
-    <Card title={isThisMonth ? 'This month so far' : `${formatMonth(month)} so far`} aside={badge}>
+    <Card
+      title={month === thisMonth ? 'This month so far' : `${formatMonth(month)} so far`}
+      aside={badge}
+    >
+      {months.length > 1 && (
+        <Pills label="Month" layout="equal" options={options} value={month} onChange={setChosen} />
+      )}
       {unpaidDays.slice(0, showsAll ? undefined : DAYS_SHOWN).map(({ date, days, cause, cost }) => (
         <ListRow
           key={date + cause}
@@ -49,11 +63,7 @@ export default function MonthSoFarCard({ soFar, employeeId }: Props): ReactEleme
               <Icon name="chevron-forward" tone="quiet" size={16} />
             </>
           }
-          onPress={() =>
-            cause === 'absent'
-              ? go('MyAttendance', { employeeId, month, date })
-              : go('Leave', { employeeId })
-          }
+          onPress={() => go('MyAttendance', { employeeId, month, date })}
         />
       ))}
       {!showsAll && unpaidDays.length > DAYS_SHOWN && (

@@ -42,9 +42,7 @@ export default function PayslipsScreen({ employeeId }: { employeeId?: string }):
           {payslips.length > 1 && <NetPayChart payslips={payslips} />}
         </Columns>
       )}
-      {forecast?.months.map(soFar => (
-        <MonthSoFarCard key={soFar.month} soFar={soFar} employeeId={employeeId} />
-      ))}
+      {forecast && <MonthSoFarCard months={forecast.months} employeeId={employeeId} />}
       <ListHeading title="All payslips">
         {whose && (
           <Button

@@ -1,4 +1,5 @@
 import type { IsoMonth } from '@school-hr/core/rules/dates';
+import type { SalarySplit } from '@school-hr/core/rules/payroll/salary';
 import { DomainEvent } from '../../work/events';
 
 /** Pay for these months may now come out otherwise. With neither people nor a branch, everyone's may. */
@@ -14,3 +15,5 @@ export const payRuleDeleted = new DomainEvent<{
   employeeId: string | null;
   firstMonth: IsoMonth;
 }>();
+
+export const salarySplitChanged = new DomainEvent<SalarySplit>();

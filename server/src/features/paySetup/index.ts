@@ -3,7 +3,7 @@ import type { Feature } from '../../feature';
 import { endpoints } from './routes';
 
 export { bankChangedSince, bankDetailsOf, saveBankDetails } from './bank';
-export { payRuleDeleted, paySetupChanged } from './events';
+export { payRuleDeleted, paySetupChanged, salarySplitChanged } from './events';
 export { openingPayOf, setOpeningPay } from './opening';
 export { loadPayPolicy } from './policy';
 export { openAdvancesOf, recordRecoveries } from './recoveries';

@@ -79,14 +79,15 @@ describe('pay rules', () => {
     expect((await admin.get('/pay-rules')).items).toEqual([used]);
   });
 
-  test('a part stays in the split while a rule needs it', async () => {
+  test('a part stays in the split while a month to be finalized needs it', async () => {
     await admin.patch('/payroll/settings', { split });
     const { id } = await addRule({
       firstMonth: '2027-01',
       formula: { type: 'percent', percent: 12, partId: basic.id },
     });
-    expect((await admin.try.patch('/payroll/settings', { split: [] })).status).toBe(409);
     await admin.patch(`/pay-rules/${id}`, { lastMonth: '2027-01' });
+    expect((await admin.try.patch('/payroll/settings', { split: [] })).status).toBe(409);
+    await payFor('2027-01');
     expect((await admin.patch('/payroll/settings', { split: [] })).split).toEqual([]);
   });
 

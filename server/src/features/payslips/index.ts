@@ -1,5 +1,5 @@
 import type { Feature } from '../../feature';
 import { endpoints } from './routes';
-import { keepUsedRules } from './usedRules';
+import { keepNeededParts, keepUsedRules } from './setupGuards';
 
-export const payslips: Feature = { endpoints, listeners: [keepUsedRules] };
+export const payslips: Feature = { endpoints, listeners: [keepUsedRules, keepNeededParts] };
