@@ -1,5 +1,6 @@
 import * as z from 'zod';
 import { id } from './fields';
+import { payrollStatus } from './payroll';
 import { route } from './route';
 
 const dashboard = z.object({
@@ -14,7 +15,10 @@ const dashboard = z.object({
   exempt: z.number(),
   /** Why today is off, if it is at every branch shown. */
   dayOff: z.string().nullable(),
+  pendingLeave: z.number(),
+  pendingCorrections: z.number(),
   openVacancies: z.number(),
+  payroll: payrollStatus,
   hasBranch: z.boolean(),
   hasStaff: z.boolean(),
 });

@@ -23,31 +23,34 @@ export interface DayMark extends BadgeLook {
 interface Props {
   month: IsoMonth;
   markOf(date: IsoDate): DayMark | undefined;
+  selected?: IsoDate;
   onPress?(date: IsoDate): void;
 }
 
-export default function MonthGrid({ month, markOf, onPress }: Props): ReactElement {
+export default function MonthGrid({ month, markOf, selected, onPress }: Props): ReactElement {
   const styles = useStyles();
   const palette = usePalette();
   const { today } = useProfile();
 
   function drawDay(date: IsoDate): ReactElement {
     const mark = markOf(date);
+    const ink = date === selected ? 'onFill' : (mark?.tone ?? 'quiet');
     const face = {
       'aria-label': [formatDay(date), mark?.label].filter(Boolean).join(', '),
       style: [
         styles.day,
         mark && { backgroundColor: palette[mark.tone].tint },
         date === today && styles.today,
+        date === selected && styles.selected,
       ],
       children: (
         <>
-          <Text kind="label" tone={mark?.tone ?? 'quiet'}>
+          <Text kind="label" tone={ink}>
             {Number(date.slice(8))}
           </Text>
-          {mark?.icon && <Icon name={mark.icon} tone={mark.tone} size={13} />}
+          {mark?.icon && <Icon name={mark.icon} tone={ink} size={13} />}
           {mark?.note ? (
-            <Text kind="badge" tone={mark.tone}>
+            <Text kind="badge" tone={ink}>
               {mark.note}
             </Text>
           ) : null}
@@ -94,5 +97,6 @@ const useStyles = themed(palette => ({
     borderColor: 'transparent',
     borderRadius: RADIUS.field,
   },
+  selected: { backgroundColor: palette.blue.fill },
   today: { borderColor: palette.blue.text },
 }));

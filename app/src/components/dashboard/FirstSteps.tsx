@@ -1,5 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import type { Dashboard } from '@school-hr/core/contract/dashboard';
+import { go } from '../../navigation/go';
 import BranchSheet from '../calendar/BranchSheet';
 import Button from '../common/Button';
 import Card from '../common/Card';
@@ -21,6 +22,12 @@ export default function FirstSteps({ hasBranch }: Pick<Dashboard, 'hasBranch'>):
             label="Add the first teacher"
             icon="person-add-outline"
             onPress={() => setSheet('person')}
+          />
+          <Button
+            label="Import staff from a spreadsheet"
+            icon="cloud-upload-outline"
+            look="tinted"
+            onPress={() => go('Import', { kind: 'people' })}
           />
         </Card>
       ) : (

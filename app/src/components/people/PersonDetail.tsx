@@ -7,11 +7,9 @@ import { usePerson } from '../../services/people';
 import { useMoney, useProfile } from '../../store/profile';
 import Card from '../common/Card';
 import Fact from '../common/Fact';
-import IconDisc from '../common/IconDisc';
-import ListRow from '../common/ListRow';
 import Loaded from '../common/Loaded';
-import Stack from '../common/Stack';
 import Identity from '../shared/Identity';
+import MenuCard from '../shared/MenuCard';
 import EmploymentBadge from './EmploymentBadge';
 import PersonActions from './PersonActions';
 
@@ -56,16 +54,7 @@ export default function PersonDetail({
             />
           </Card>
           <PersonActions person={person} onDeleted={onDeleted} />
-          <Stack gap="sm">
-            {records.map(({ name, label, icon }) => (
-              <ListRow
-                key={name}
-                title={label}
-                leading={<IconDisc icon={icon} size={32} />}
-                onPress={() => go(name, { employeeId: id })}
-              />
-            ))}
-          </Stack>
+          <MenuCard lines={records} onOpen={name => go(name, { employeeId: id })} />
         </>
       )}
     </Loaded>

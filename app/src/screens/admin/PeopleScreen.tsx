@@ -7,10 +7,12 @@ import ListHeading from '../../components/common/ListHeading';
 import NameCell from '../../components/common/NameCell';
 import PagedList from '../../components/common/PagedList';
 import Pills from '../../components/common/Pills';
+import Row from '../../components/common/Row';
 import Screen from '../../components/common/Screen';
 import SearchBox from '../../components/common/SearchBox';
 import Stack from '../../components/common/Stack';
 import type { Column } from '../../components/common/TableRow';
+import ImportExport from '../../components/imports/ImportExport';
 import EmploymentBadge from '../../components/people/EmploymentBadge';
 import PersonDetail from '../../components/people/PersonDetail';
 import PersonRow from '../../components/people/PersonRow';
@@ -71,6 +73,10 @@ export default function PeopleScreen({
   const header = (
     <>
       <ListHeading title={heads ? plural(heads[status], 'employee') : 'Employees'}>
+        <Button label="Add employee" icon="add" size="small" onPress={() => setAdding(true)} />
+      </ListHeading>
+      <Row gap="sm" wrap>
+        <ImportExport kind="people" branchId={branchId} />
         {heads?.neverSignedIn ? (
           <Button
             label="Invite all"
@@ -79,8 +85,7 @@ export default function PeopleScreen({
             onPress={() => inviteNewcomers(heads.neverSignedIn, branchId)}
           />
         ) : null}
-        <Button label="Add employee" icon="add" size="small" onPress={() => setAdding(true)} />
-      </ListHeading>
+      </Row>
       <SearchBox
         label="Search name, code or department"
         initial={q}

@@ -2,13 +2,12 @@ import type { ReactElement } from 'react';
 import Button from '../../components/common/Button';
 import Card from '../../components/common/Card';
 import Fact from '../../components/common/Fact';
-import IconDisc from '../../components/common/IconDisc';
-import ListRow from '../../components/common/ListRow';
 import Pills from '../../components/common/Pills';
 import Screen from '../../components/common/Screen';
 import Section from '../../components/common/Section';
 import { confirmSignOut } from '../../components/shared/confirmSignOut';
 import Identity from '../../components/shared/Identity';
+import MenuCard from '../../components/shared/MenuCard';
 import { go } from '../../navigation/go';
 import { menuFor } from '../../navigation/tabs';
 import { store, useStored } from '../../store';
@@ -34,14 +33,7 @@ export default function MoreScreen(): ReactElement {
       </Card>
       {menuFor(profile).map(({ title, lines }) => (
         <Section key={title} title={title}>
-          {lines.map(({ name, label, icon }) => (
-            <ListRow
-              key={name}
-              title={label}
-              leading={<IconDisc icon={icon} size={32} />}
-              onPress={() => go(name)}
-            />
-          ))}
+          <MenuCard lines={lines} onOpen={go} />
         </Section>
       ))}
       <Section title="Theme">

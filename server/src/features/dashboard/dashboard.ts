@@ -2,8 +2,10 @@ import type { Dashboard } from '@school-hr/core/contract/dashboard';
 import { workDay } from '@school-hr/core/rules/calendar';
 import { branchInView, usersInView, type ScopedWork } from '../../access/scope';
 import { sql } from '../../db/sql';
+import { countApprovals } from '../approvals';
 import { countStandings } from '../attendance';
 import { loadCalendar } from '../calendar';
+import { currentRunStatus } from '../payroll';
 import { EMPLOYEES } from '../people';
 import { countOpenVacancies } from '../recruitment';
 
@@ -14,6 +16,7 @@ export async function readDashboard(work: ScopedWork, askedBranchId?: string): P
   const days = branchIds.map(branchId => workDay(calendar, { branchId, week: null }, work.today));
   const isDayOff = days.length > 0 && days.every(day => day.due === 0);
   const counts = await countStandings(work, askedBranchId);
+  const waiting = await countApprovals(work, askedBranchId);
   const anyone = await work.db.first(
     sql`select 1 from ${EMPLOYEES} where ${await usersInView(work)} limit 1`,
   );
@@ -23,6 +26,9 @@ export async function readDashboard(work: ScopedWork, askedBranchId?: string): P
     present: counts.present + counts.late,
     onLeave: counts.on_leave,
     dayOff: isDayOff ? (days[0]?.name ?? 'Weekly day off') : null,
+    pendingLeave: waiting.leave,
+    pendingCorrections: waiting.correction,
+    payroll: await currentRunStatus(work, askedBranchId),
     openVacancies: await countOpenVacancies(work, askedBranchId),
     hasBranch: branchIds.length > 0,
     hasStaff: Boolean(anyone),
