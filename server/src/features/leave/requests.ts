@@ -19,7 +19,7 @@ export type Booking = Pick<
 
 export type RequestRow = Omit<LeaveRequest, 'mayDecide' | 'mayCancel' | 'mayWithdraw'> & Subject;
 
-export const REQUESTS = sql`${EMPLOYEES} join leave_requests r on r.employee_id = e.id`;
+const REQUESTS = sql`${EMPLOYEES} join leave_requests r on r.employee_id = e.id`;
 
 export const BOOKING_COLUMNS = sql`r.id, r.employee_id, r.type_id, r.starts_on as start,
   r.ends_on as end, r.half, r.state, r.days, r.unpaid_days`;
