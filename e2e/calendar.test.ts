@@ -16,9 +16,7 @@ test('an Admin opens Saturdays but for the 2nd and 4th, from a date, and can und
   await fill(page, { 'Applies from': '2027-02-01' });
   await press(page, 'Save');
 
-  await expect(
-    seen(page, 'Working week: Monday to Saturday, 2nd and 4th Saturday off'),
-  ).toBeVisible();
+  await expect(seen(page, 'Monday to Saturday, 2nd and 4th Saturday off')).toBeVisible();
   await expect(seen(page, '21 working days')).toBeVisible();
   await press(page, 'Next month');
   await expect(seen(page, '22 working days')).toBeVisible();
@@ -55,7 +53,8 @@ test('a long range becomes a vacation, which staff can read and only admins can 
   await choose(page, 'Holiday');
   await press(page, 'Save');
   await press(page, /^Spring break.*Holiday/);
-  await press(page, 'Delete entry');
+  await press(page, 'Delete');
+  await expect(seen(page, 'Delete Spring break?')).toBeVisible();
   await press(page, 'Delete');
   await expect(seen(page, 'No holidays in 2027')).toBeVisible();
 });
@@ -68,7 +67,8 @@ test('an employee gets their own week, start time and exemption, and a dated tra
   const { id } = await school.hire();
   school.setClock('2027-02-01');
   const page = await signIn(school.admin);
-  await page.goto(`/people/${id}`);
+  await openTab(page, 'People');
+  await press(page, /^Teacher 1/);
   await press(page, 'Schedule and branch');
 
   await press(page, /^Working week/);
@@ -98,7 +98,7 @@ test('an employee gets their own week, start time and exemption, and a dated tra
   await fill(page, { 'Applies from': '2027-03-01' });
   await press(page, 'Save');
 
-  await expect(seen(page, 'From 1 Mar 2027 · Before: Main Campus')).toBeVisible();
+  await expect(seen(page, 'Branch from 1 Mar 2027')).toBeVisible();
   expect(await school.admin.get(`/people/${id}`)).toMatchObject({
     branchName: 'Main Campus',
     week: [1, 1, 1, 0, 0, 0, 0],

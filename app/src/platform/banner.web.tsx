@@ -1,4 +1,5 @@
-import BannerCard, { BANNER_MS } from '../components/common/BannerCard';
+import { View } from 'react-native';
+import BannerCard, { BANNER_MS, placeBanner } from '../components/common/BannerCard';
 import { bannerLayer } from './layers.web';
 import type { Banner } from './types';
 
@@ -8,5 +9,9 @@ const hide = (): void => bannerLayer.show(null);
 export function showBanner(banner: Banner): void {
   clearTimeout(timer);
   timer = setTimeout(hide, BANNER_MS);
-  bannerLayer.show(<BannerCard banner={banner} onDone={hide} />);
+  bannerLayer.show(
+    <View style={placeBanner(banner)}>
+      <BannerCard banner={banner} onDone={hide} />
+    </View>,
+  );
 }

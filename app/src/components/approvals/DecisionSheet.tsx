@@ -17,7 +17,6 @@ import SaveFailure from '../form/SaveFailure';
 import TextField from '../form/TextField';
 import { useSavingForm } from '../form/useSavingForm';
 import LeaveEvidence from '../leave/LeaveEvidence';
-import LeaveAsk from './LeaveAsk';
 import { whyNotDecidable } from './wording';
 
 const decisionForm = z.discriminatedUnion('verdict', [
@@ -86,6 +85,7 @@ export default function DecisionSheet({
 
   const footer = request?.mayDecide ? (
     <>
+      <TextField form={form} name="comment" label="Comment" placeholder="Needed to reject" />
       {!form.formState.errors.comment && <SaveFailure failure={form.failure} />}
       <ButtonRow>
         {verdictButton('reject')}
@@ -102,20 +102,10 @@ export default function DecisionSheet({
       draggable={!form.isDirty}
       onClose={close}
     >
-      {leave.data && <LeaveAsk request={leave.data} />}
       {kind === 'leave' ? (
         <LeaveEvidence id={id} />
       ) : (
         <CorrectionEvidence id={id} overruling={status} onOverrule={setStatus} />
-      )}
-      {request?.mayDecide && (
-        <TextField
-          form={form}
-          name="comment"
-          kind="prose"
-          label="Comment"
-          hint="Needed to reject. The employee sees it."
-        />
       )}
     </Sheet>
   );

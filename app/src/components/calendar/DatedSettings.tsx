@@ -1,15 +1,13 @@
 import type { ReactElement } from 'react';
 import { isSame } from '@school-hr/core/rules/changes';
 import type { IsoDate } from '@school-hr/core/rules/dates';
-import { formatDate } from '@school-hr/core/rules/format';
 import { inForce, type Dated } from '@school-hr/core/rules/timeline';
-import { ask } from '../../platform/dialog';
 import { useProfile } from '../../store/profile';
-import Button from '../common/Button';
 import IconDisc from '../common/IconDisc';
 import ListRow from '../common/ListRow';
 import Section from '../common/Section';
 import { fieldsOf, type Aspect } from './aspects';
+import ChangeCard, { type Change } from './ChangeCard';
 
 interface Props<Entry> {
   timeline: readonly Entry[];
@@ -17,12 +15,6 @@ interface Props<Entry> {
   mayEdit?(aspect: Aspect<Entry>): boolean;
   onEdit(aspect: Aspect<Entry>): void;
   save(change: Partial<Entry> & { from: IsoDate }): Promise<unknown>;
-}
-
-interface Change<Entry> {
-  aspect: Aspect<Entry>;
-  before: Entry;
-  after: Entry;
 }
 
 function changesIn<Entry extends Dated>({ timeline, aspects }: Props<Entry>): Change<Entry>[] {
@@ -42,22 +34,13 @@ export default function DatedSettings<Entry extends Dated>(props: Props<Entry>):
   const lists = [
     {
       title: 'Planned',
-      tone: 'amber',
       rows: changes.filter(({ after }) => after.startsOn > today),
     },
     {
       title: 'History',
-      tone: 'grey',
       rows: changes.filter(({ after }) => after.startsOn <= today).reverse(),
     },
   ] as const;
-
-  async function undo({ aspect, before, after: { startsOn } }: Change<Entry>): Promise<void> {
-    const message = `${aspect.title} from ${formatDate(startsOn)} goes back to: ${aspect.describe(before)}.`;
-    if (await ask({ title: 'Undo this change?', message, action: 'Undo change' })) {
-      await save({ ...fieldsOf(before, aspect), from: startsOn });
-    }
-  }
 
   return (
     <>
@@ -74,26 +57,18 @@ export default function DatedSettings<Entry extends Dated>(props: Props<Entry>):
       </Section>
       {lists
         .filter(({ rows }) => rows.length > 0)
-        .map(({ title, tone, rows }) => (
+        .map(({ title, rows }) => (
           <Section key={title} title={title}>
             {rows.map(({ aspect, before, after }) => (
-              <ListRow
+              <ChangeCard
                 key={after.startsOn + aspect.title}
-                title={`${aspect.title}: ${aspect.describe(after)}`}
-                details={[
-                  `From ${formatDate(after.startsOn)}`,
-                  `Before: ${aspect.describe(before)}`,
-                ]}
-                leading={<IconDisc icon={aspect.icon} tone={tone} />}
-                trailing={
-                  mayEdit(aspect) && (
-                    <Button
-                      label="Undo"
-                      look="link"
-                      size="small"
-                      onPress={() => undo({ aspect, before, after })}
-                    />
-                  )
+                aspect={aspect}
+                before={before}
+                after={after}
+                onUndo={
+                  mayEdit(aspect)
+                    ? () => save({ ...fieldsOf(before, aspect), from: after.startsOn })
+                    : undefined
                 }
               />
             ))}

@@ -91,9 +91,8 @@ export default function HolidaySheet({ holiday, branchId, onClose }: Props): Rea
           form={form}
           name="end"
           label="Last day"
-          hint="Empty for one day."
+          hint="Not needed for one day."
           min={values.start || undefined}
-          clearable
         />
       </Columns>
       <Field label="Kind" hint={HOLIDAY_LOOKS[kind].meaning}>
@@ -108,7 +107,7 @@ export default function HolidaySheet({ holiday, branchId, onClose }: Props): Rea
       <BranchField form={form} name="branchId" orAll />
       {holiday && (
         <DeleteButton
-          thing="entry"
+          thing={holiday.name}
           consequence="Its dates become ordinary days again, for attendance, leave and pay."
           onDelete={() => removeHoliday({ id }).then(() => onClose())}
         />

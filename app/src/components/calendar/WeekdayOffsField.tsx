@@ -53,7 +53,7 @@ export default function WeekdayOffsField({
               aria-label={`${ordinal} ${shown.name} off`}
               title={`${ordinal} ${shown.label}`}
               caption={isOff ? 'Off' : 'Work'}
-              share={isOff ? 0 : 0.5}
+              share={isOff ? 0 : (week?.[shown.value - 1] ?? 0)}
               onPress={() => onChange(isOff ? others : [...others, day])}
             />
           );

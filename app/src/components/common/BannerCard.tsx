@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { View, type ViewStyle } from 'react-native';
 import type { Banner } from '../../platform/types';
 import { RADIUS, SPACE, TARGET, themed } from '../../theme';
 import IconButton from './IconButton';
@@ -12,6 +11,11 @@ export const BANNER_MS = 4000;
 const HEADER_HEIGHT = TARGET + 2 * SPACE.sm;
 
 /** The header stays usable: a banner that leads somewhere hangs below it, and any other lets taps through. */
+export function placeBanner({ onPress }: Banner, inset: number = 0): ViewStyle {
+  const top = inset + SPACE.sm;
+  return onPress ? { top: top + HEADER_HEIGHT } : { top, pointerEvents: 'none' };
+}
+
 export default function BannerCard({
   banner,
   onDone,
@@ -20,15 +24,13 @@ export default function BannerCard({
   onDone(): void;
 }): ReactElement {
   const styles = useStyles();
-  const { top } = useSafeAreaInsets();
   const { title, text, icon = 'checkmark', tone = 'emerald', onPress } = banner;
-  const marginTop = top + SPACE.sm + (onPress ? HEADER_HEIGHT : 0);
   function open(): void {
     onDone();
     onPress?.();
   }
   return (
-    <View aria-live="polite" style={[styles.floating, onPress && styles.pressable, { marginTop }]}>
+    <View aria-live="polite" style={[styles.floating, onPress && styles.pressable]}>
       <ListRow
         title={title}
         details={[text]}
@@ -53,7 +55,6 @@ const useStyles = themed(palette => ({
     maxWidth: 420,
     borderRadius: RADIUS.row,
     boxShadow: `0 8px 24px -8px ${palette.scrim}`,
-    pointerEvents: 'none',
   },
   pressable: {
     pointerEvents: 'auto',

@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { openApp, TEACHER } from '../../../test/phone';
 import { noConnection } from '../../services/failure';
 
@@ -24,7 +24,10 @@ const REQUEST = {
 };
 const reject = jest.fn();
 
-const press = async name => fireEvent.press(await screen.findByRole('button', { name }));
+async function press(name) {
+  const button = await screen.findByRole('button', { name });
+  await act(async () => fireEvent.press(button));
+}
 
 async function openRequest(details = {}) {
   await openApp(
