@@ -61,7 +61,7 @@ test('from a self-review and “Submit and next” to the teacher’s acknowledg
   await press(his, 'Add a goal');
   await fill(his, { 'Comment on Teaching': 'Clear lessons', 'Goal 1': 'Lead the science fair' });
   await press(his, 'Submit');
-  await expect(seen(his, '2 of 2 submitted')).toBeVisible();
+  await expect(seen(his, '2 of 3 submitted')).toBeVisible();
   await hers.goto('/evaluations');
   await expect(seen(hers, 'No results yet')).toBeVisible();
 
