@@ -45,7 +45,12 @@ export default function LeaveAwayScreen({ date: asked, branchId }: Params): Reac
           setParams({ date: next === monthOf(today) ? undefined : firstDayOf(next) })
         }
       />
-      <MonthGrid month={month} markOf={markOf} onPress={day => setParams({ date: day })} />
+      <MonthGrid
+        month={month}
+        selected={date}
+        markOf={markOf}
+        onPress={day => setParams({ date: day })}
+      />
       <ListHeading title={formatDay(date)}>
         <Button label="Enter leave" icon="add" size="small" onPress={() => setEntering(true)} />
       </ListHeading>

@@ -129,3 +129,13 @@ test('the report and its file show each balance, with names kept as text', async
   expect(headings).toContain('Code,Name,Branch,Casual: remaining,Casual: taken');
   expect(first).toBe("T1,'=Kavitha,Main Campus,7,3,0,1,10,0,0,0,0,0");
 });
+
+test('an opening balance sets the balance, and the same figure never gives leave back', async () => {
+  const { admin, take, ledger } = await setUp();
+  const open = (days: number) =>
+    admin.post('/imports/leave-balances?commit=true', Buffer.from(`Code,Casual\nT1,${days}`));
+  await open(7);
+  await take(8, 9);
+  await open(7);
+  expect(await ledger()).toEqual(['grant 10', 'opening -3', 'taken -2']);
+});
