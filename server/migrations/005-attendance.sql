@@ -35,8 +35,11 @@ create table attendance (
   unique (employee_id, date),
   check (check_out is null or check_in is not null)
 );
-create index attendance_by_date on attendance (institution_id, date, branch_id, status);
-create index attendance_held on attendance (institution_id, date) where held;
+-- The statistics never know of today's rows. With the employee in it, no plan on this index is slow.
+create index attendance_by_date on attendance (institution_id, date, employee_id);
+create index attendance_missed on attendance (institution_id, date, employee_id)
+  where status in ('absent', 'outside');
+create index attendance_held on attendance (institution_id, date, employee_id) where held;
 
 create table closed_days (
   institution_id uuid not null,

@@ -5,6 +5,7 @@ import { formatDay } from '@school-hr/core/rules/format';
 import { ask } from '../../platform/dialog';
 import { cancelCorrection, useAttendanceDay } from '../../services/attendance';
 import { useProfile } from '../../store/profile';
+import DecisionSheet from '../approvals/DecisionSheet';
 import Button from '../common/Button';
 import Callout from '../common/Callout';
 import Loaded from '../common/Loaded';
@@ -12,7 +13,6 @@ import Sheet from '../common/Sheet';
 import CorrectionSheet from './CorrectionSheet';
 import DayCard from './DayCard';
 import DayHistory from './DayHistory';
-import DecisionSheet from './DecisionSheet';
 import MarkSheet from './MarkSheet';
 import { WAITING } from './standings';
 
@@ -84,7 +84,7 @@ export default function DaySheet({ employeeId, date, onClose }: Props): ReactEle
                 />
               )}
               {task === 'decide' && day.pending && (
-                <DecisionSheet id={day.pending.id} title={day.employeeName} onClose={back} />
+                <DecisionSheet kind="correction" id={day.pending.id} onClose={back} />
               )}
             </>
           );

@@ -7,6 +7,7 @@ import UnsettledDays from '../../components/attendance/UnsettledDays';
 import WeekCard from '../../components/attendance/WeekCard';
 import Loaded from '../../components/common/Loaded';
 import Screen from '../../components/common/Screen';
+import EvaluationTasks from '../../components/evaluations/EvaluationTasks';
 import { useMyDay } from '../../services/attendance';
 
 export default function HomeScreen(): ReactElement {
@@ -20,6 +21,7 @@ export default function HomeScreen(): ReactElement {
             <TodaysCorrection day={day} />
             <CheckInButton day={day} />
             <UnsettledDays days={day.unsettled} />
+            <EvaluationTasks />
             <WeekCard day={day} />
             <NextHoliday day={day} />
           </>

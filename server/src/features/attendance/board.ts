@@ -1,59 +1,84 @@
+import type { Page } from '@school-hr/core/contract/fields';
 import {
   STANDINGS,
-  type registerRoutes,
   type BoardRow,
+  type registerRoutes,
   type Standing,
 } from '@school-hr/core/contract/register';
-import type { Page } from '@school-hr/core/contract/fields';
 import type { InputOf } from '@school-hr/core/contract/route';
-import { usersInView, type ScopedWork } from '../../access/scope';
+import { branchInView, usersInView, type ScopedWork } from '../../access/scope';
 import { fetchPage, mapPage } from '../../db/paging';
 import { andMatches } from '../../db/search';
-import { sql, when, type Sql } from '../../db/sql';
+import { empty, join, raw, sql, when, type Sql } from '../../db/sql';
 import { showTime } from '../../work/localise';
+import type { Work } from '../../work/work';
 import { dueOn, loadCalendar } from '../calendar';
 import { EMPLOYEES } from '../people';
 import type { RecordRow } from './records';
 
-/** Today's staff and where each stands. The counts and the lists behind them share it. */
-async function todaysStaff(
-  work: ScopedWork,
-  branchId?: string,
-): Promise<Record<'from' | 'where' | 'standing', Sql>> {
+// The counts and the lists behind them are built from these three parts.
+const STANDING_BY_RECORD = sql`case a.status when 'holiday' then 'off' else a.status end`;
+
+async function standingByPosting(work: Work): Promise<Sql> {
+  return sql`case when ${dueOn(await loadCalendar(work), work.today)} = 0 then 'off'
+    when p.check_in_required then 'absent' else 'exempt' end`;
+}
+
+function isOnTheStaff({ today }: Work): Sql {
+  return sql`(e.join_date <= ${today}
+    and (e.exit_date is null or (select active_until from users where id = e.user_id) >= ${today}))`;
+}
+
+/** A subquery of `employee_id` and `standing`. It joins nothing, to be quick for thousands. */
+async function everyStanding(work: ScopedWork, askedBranchId?: string): Promise<Sql> {
   const { today, institution } = work;
-  const due = dueOn(await loadCalendar(work), today);
-  return {
-    from: sql`${EMPLOYEES}
-      join postings p on p.employee_id = e.id and ${today} between p.starts_on and p.ends_on
-      left join attendance a on a.employee_id = e.id and a.institution_id = ${institution.id} and a.date = ${today}`,
-    where: sql`${await usersInView(work, branchId)}
-      and (a.id is not null or (e.join_date <= ${today} and u.active_until >= ${today}))`,
-    standing: sql`case
-      when a.status <> 'holiday' then a.status
-      when a.status = 'holiday' or ${due} = 0 then 'off'
-      when p.check_in_required then 'absent'
-      else 'exempt' end`,
-  };
+  const branchId = await branchInView(work, askedBranchId);
+  const inView = sql`institution_id = ${institution.id} ${when(branchId, sql`and branch_id = ${branchId}`)}`;
+  return sql`(
+    with recorded as (
+      select employee_id, ${STANDING_BY_RECORD} as standing from attendance a where ${inView} and date = ${today})
+    table recorded
+    union all
+    select employee_id, ${await standingByPosting(work)} from postings p
+    where ${inView} and ${today} between starts_on and ends_on and employee_id not in (
+      select employee_id from recorded
+      union all select id from employees e where institution_id = ${institution.id} and not ${isOnTheStaff(work)}))`;
 }
 
 export async function countStandings(
   work: ScopedWork,
   branchId?: string,
 ): Promise<Record<Standing, number>> {
-  const { from, where, standing } = await todaysStaff(work, branchId);
-  const rows = await work.db.all<{ standing: Standing; count: number }>(
-    sql`select ${standing} as standing, count(*) from ${from} where ${where} group by 1`,
+  const pairs = STANDINGS.map(name =>
+    raw(`'${name}', count(*) filter (where standing = '${name}')`),
   );
-  const counts = STANDINGS.map(name => [name, rows.find(row => row.standing === name)?.count ?? 0]);
-  return Object.fromEntries(counts) as Record<Standing, number>;
+  const { counts } = await work.db.one<{ counts: Record<Standing, number> }>(
+    sql`select json_build_object(${join(pairs)}) as counts from ${await everyStanding(work, branchId)} s`,
+  );
+  return counts;
 }
+
+const MOST_WORTH_SORTING = 500;
 
 export async function listBoard(
   work: ScopedWork,
-  input: InputOf<typeof registerRoutes.board>,
+  { branchId, standing: asked, q, ...paging }: InputOf<typeof registerRoutes.board>,
 ): Promise<Page<BoardRow>> {
-  const { from, where, standing } = await todaysStaff(work, input.branchId);
-  const wanted = input.standing === 'present' ? ['present', 'late'] : [input.standing];
+  const standing = sql`coalesce(${STANDING_BY_RECORD}, (
+    select ${await standingByPosting(work)} from postings p
+    where employee_id = e.id and ${work.today} between starts_on and ends_on))`;
+  let andStands = empty;
+  if (asked) {
+    const wanted = asked === 'present' ? ['present', 'late'] : [asked];
+    const { ids } = await work.db.one<{ ids: string[] }>(sql`
+      select array(select employee_id from ${await everyStanding(work, branchId)} s
+        where standing = any(${wanted}) limit ${MOST_WORTH_SORTING}) as ids`);
+    // A few matches are fetched and sorted. Many are soon met by walking the staff list in order.
+    andStands =
+      ids.length < MOST_WORTH_SORTING
+        ? sql`and e.id = any(${ids})`
+        : sql`and ${standing} = any(${wanted})`;
+  }
   const page = await fetchPage<
     Omit<BoardRow, `${string}Time`> & Pick<RecordRow, 'checkIn' | 'checkOut'>
   >(
@@ -61,12 +86,13 @@ export async function listBoard(
     {
       select: sql`e.id, u.name, e.code, e.designation, ${standing} as standing,
         a.id is not null as has_record, a.check_in, a.check_out, a.distance_m`,
-      from,
-      where: sql`${where} ${when(input.standing, sql`and ${standing} = any(${wanted})`)}
-        ${andMatches('e.search_text', input.q)}`,
+      from: sql`${EMPLOYEES} left join lateral (
+        select * from attendance where employee_id = e.id and date = ${work.today} offset 0) a on true`,
+      where: sql`${await usersInView(work, branchId)} and (a.id is not null or ${isOnTheStaff(work)})
+        ${andMatches('e.search_text', q)} ${andStands}`,
       orderBy: ['lower(u.name)', 'u.id'],
     },
-    input,
+    paging,
   );
   return mapPage(page, row => ({
     ...row,

@@ -1,26 +1,15 @@
 import { addDays, datesBetween, earlier, type IsoDate } from '@school-hr/core/rules/dates';
 import { isTurnoutTooLow } from '@school-hr/core/rules/dayStatus';
 import { groupBy } from '@school-hr/core/rules/grouping';
-import { rowsOf, sql, when, type Sql } from '../../db/sql';
+import { rowsOf, sql } from '../../db/sql';
 import { audit } from '../../work/audit';
 import type { Work } from '../../work/work';
 import { lastClosed, loadDays, type Day } from './days';
-import { within, type Span } from './forPay';
 import { lockAttendance, recount, settle } from './settle';
+import { daysThatMatter, within } from './span';
 
 const POSITIONS_KEPT_DAYS = 90;
 const MOST_DAYS_IN_MEMORY = 10_000;
-
-/** For `loadDays`: the days of a span that have a record, or may need one. */
-export function daysThatMatter(work: Work, span: Span): Sql {
-  return sql`
-    select e.id, day::date from employees e, generate_series(
-      greatest(${span.start}, e.entered_on + 1)::timestamp,
-      least(${span.end}, coalesce(${lastClosed(work)}, e.entered_on)), '1 day') as day
-    where e.institution_id = ${work.institution.id} ${when(span.employeeIds, sql`and e.id = any(${span.employeeIds})`)}
-    union select employee_id, date from attendance where ${within(work, span)}
-    union select employee_id, date from leave_days where ${within(work, span)}`;
-}
 
 async function holdThinDates({ db, institution }: Work, days: readonly Day[]): Promise<void> {
   const thin = [...groupBy(days, day => day.date + day.branchId).values()].filter(isTurnoutTooLow);

@@ -9,13 +9,13 @@ import type { InputOf } from '@school-hr/core/contract/route';
 import { judgeDay } from '@school-hr/core/rules/dayStatus';
 import { wallClock } from '@school-hr/core/rules/zone';
 import type { Subject } from '../../access/admins';
+import { loadMayDecide } from '../../access/mayDecide';
 import { scoped, usersInView, type ScopedWork } from '../../access/scope';
 import { fetchPage, mapPage } from '../../db/paging';
 import { sql, when } from '../../db/sql';
 import { EMPLOYEES, requireEmployee } from '../people';
 import { readDay } from './dayDetail';
 import { loadDay, type Day } from './days';
-import { loadMayDecide } from './deciders';
 
 export interface CorrectionRow extends Omit<Correction, 'reading' | `may${string}`>, Subject {
   readingDistanceM: number | null;

@@ -1,12 +1,12 @@
 import type { AttendanceDay, DayDetail } from '@school-hr/core/contract/attendance';
 import type { IsoDate } from '@school-hr/core/rules/dates';
 import { stateOf } from '@school-hr/core/rules/dayStatus';
+import { loadMayDecide } from '../../access/mayDecide';
 import { scoped, type Owner, type ScopedWork } from '../../access/scope';
 import { sql } from '../../db/sql';
 import type { Work } from '../../work/work';
 import { EMPLOYEES, requireEmployee } from '../people';
 import { loadDay, type Day } from './days';
-import { loadMayDecide } from './deciders';
 import { readHistory } from './history';
 import { presentRecord } from './records';
 

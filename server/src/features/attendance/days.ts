@@ -12,6 +12,7 @@ import { notFound } from '../../errors';
 import { showTime } from '../../work/localise';
 import type { Work } from '../../work/work';
 import { loadCalendar } from '../calendar';
+import { EMPLOYEES } from '../people';
 import { RECORD_COLUMNS, type RecordRow } from './records';
 
 /** One employee on one date: the facts as they are now, and the record as it was last written. */
@@ -47,19 +48,21 @@ export async function loadDays(work: Work, wanted: Sql): Promise<Day[]> {
   const calendar = await loadCalendar(work);
   // `offset 0` keeps each look-up on its index, however many days the planner expects.
   const rows = await work.db.all<DayRow>(sql`
-    select ${RECORD_COLUMNS}, d.employee_id as for_employee, d.date as for_date, e.user_id,
-      p.branch_id as posted_to, p.week, p.work_start as own_start,
-      d.date between e.join_date and coalesce(e.exit_date, d.date) as is_employed,
-      p.check_in_required and d.date <= u.active_until as check_in_required,
-      coalesce(d.date <= ${lastClosed(work)}, false) and d.date > e.entered_on as is_closed,
-      coalesce(c.held, false) or coalesce(d.date < u.first_sign_in_on, true) as is_in_doubt,
-      array(select half from leave_days where employee_id = d.employee_id and date = d.date) as leave_halves
+    select ${RECORD_COLUMNS}, d.employee_id as for_employee, d.date as for_date, facts.*
     from (${wanted}) as d (employee_id, date)
-      join employees e on e.id = d.employee_id
-      join users u on u.id = e.user_id
-      join postings p on p.employee_id = d.employee_id and d.date between p.starts_on and p.ends_on
-      left join closed_days c
-        on c.institution_id = ${work.institution.id} and c.date = d.date and c.branch_id = p.branch_id
+      cross join lateral (
+        select e.user_id, p.branch_id as posted_to, p.week, p.work_start as own_start,
+          d.date between e.join_date and coalesce(e.exit_date, d.date) as is_employed,
+          p.check_in_required and d.date <= u.active_until as check_in_required,
+          coalesce(d.date <= ${lastClosed(work)}, false) and d.date > e.entered_on as is_closed,
+          coalesce(d.date < u.first_sign_in_on, true) or exists (
+            select from closed_days
+            where institution_id = e.institution_id and date = d.date and branch_id = p.branch_id and held
+          ) as is_in_doubt,
+          array(select half from leave_days where employee_id = e.id and date = d.date) as leave_halves
+        from ${EMPLOYEES} join postings p on p.employee_id = e.id
+        where e.id = d.employee_id and d.date between p.starts_on and p.ends_on offset 0
+      ) as facts
       left join lateral (
         select * from attendance where employee_id = d.employee_id and date = d.date offset 0
       ) a on true

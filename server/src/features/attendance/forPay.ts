@@ -1,13 +1,7 @@
 import type { IsoDate } from '@school-hr/core/rules/dates';
-import { sql, when, type Sql } from '../../db/sql';
+import { sql } from '../../db/sql';
 import type { Work } from '../../work/work';
-
-/** Some dates, for the whole institution or for some of its employees. */
-export interface Span {
-  start: IsoDate;
-  end: IsoDate;
-  employeeIds?: readonly string[];
-}
+import { within, type Span } from './span';
 
 export interface Absence {
   employeeId: string;
@@ -22,12 +16,6 @@ export interface OpenAttendanceItem {
   id: string;
   employeeId: string;
   date: IsoDate;
-}
-
-/** A condition on any table with a row for an employee and a date. */
-export function within({ institution }: Work, { start, end, employeeIds }: Span): Sql {
-  return sql`institution_id = ${institution.id} and date between ${start} and ${end}
-    ${when(employeeIds, sql`and employee_id = any(${employeeIds})`)}`;
 }
 
 export function costingAbsences(work: Work, span: Span): Promise<Absence[]> {

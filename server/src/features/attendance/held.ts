@@ -1,26 +1,21 @@
 import type { Page } from '@school-hr/core/contract/fields';
 import type { HeldDate, registerRoutes } from '@school-hr/core/contract/register';
 import type { InputOf } from '@school-hr/core/contract/route';
-import type { Subject } from '../../access/admins';
-import { usersInView, type ScopedWork } from '../../access/scope';
+import { assertMayDecide } from '../../access/admins';
+import { usersToDecide } from '../../access/decidable';
+import type { ScopedWork } from '../../access/scope';
 import { fetchPage } from '../../db/paging';
 import { sql, type Sql } from '../../db/sql';
 import { conflict } from '../../errors';
 import { EMPLOYEES } from '../people';
 import { loadDays } from './days';
-import { loadMayDecide } from './deciders';
 import { ruleOn } from './marks';
 import { lockAttendance } from './settle';
 
 /** `from` and `where` for the held absences that this user may decide. */
 async function heldInView(work: ScopedWork, branchId?: string): Promise<Sql> {
-  const held = sql`from ${EMPLOYEES} join attendance a on a.employee_id = e.id
-    where a.institution_id = ${work.institution.id} and a.held and ${await usersInView(work, branchId)}`;
-  const people = await work.db.all<Subject>(
-    sql`select distinct e.user_id, u.role, u.branch_id ${held}`,
-  );
-  const userIds = people.filter(await loadMayDecide(work)).map(person => person.userId);
-  return sql`${held} and u.id = any(${userIds})`;
+  return sql`from ${EMPLOYEES} join attendance a on a.employee_id = e.id
+    where a.institution_id = ${work.institution.id} and a.held and ${await usersToDecide(work, branchId)}`;
 }
 
 export async function listHeldDates(
@@ -57,6 +52,9 @@ export async function decideHeld(
   );
   if (days.length === 0) {
     throw conflict('These absences have already been decided.');
+  }
+  if (days.some(day => day.userId === work.actor.userId)) {
+    await assertMayDecide(work, [work.actor], 'attendance');
   }
   const ruling = decision === 'excuse' ? 'excused' : 'upheld';
   const changes = await ruleOn(

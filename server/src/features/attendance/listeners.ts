@@ -5,10 +5,10 @@ import type { Work } from '../../work/work';
 import { calendarChanged } from '../calendar';
 import { leaveDaysChanged } from '../leave';
 import { employmentChanged } from '../people';
-import { daysThatMatter, settleClosedDates } from './close';
+import { settleClosedDates } from './close';
 import { loadDays } from './days';
-import type { Span } from './forPay';
 import { lockAttendance, settle } from './settle';
+import { daysThatMatter, type Span } from './span';
 
 async function settleSpan(work: Work, span: Span): Promise<void> {
   if (span.start <= span.end) {

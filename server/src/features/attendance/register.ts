@@ -2,10 +2,11 @@ import type { DayState, MonthTotals } from '@school-hr/core/contract/attendance'
 import type { Download, Page } from '@school-hr/core/contract/fields';
 import type { registerRoutes, RegisterRow } from '@school-hr/core/contract/register';
 import type { InputOf } from '@school-hr/core/contract/route';
-import { workDay } from '@school-hr/core/rules/calendar';
+import { workDay, type WorkDay } from '@school-hr/core/rules/calendar';
 import { datesIn, FOREVER, type IsoDate } from '@school-hr/core/rules/dates';
 import { stateOf } from '@school-hr/core/rules/dayStatus';
 import { inForce } from '@school-hr/core/rules/timeline';
+import { loadMayDecide } from '../../access/mayDecide';
 import { usersInView, type ScopedWork } from '../../access/scope';
 import { fetchPage, mapPage } from '../../db/paging';
 import { andMatches } from '../../db/search';
@@ -13,7 +14,6 @@ import { sql } from '../../db/sql';
 import { csvFile, type Cell } from '../../files/tables';
 import { loadCalendar } from '../calendar';
 import { EMPLOYEES, postingsOf, type Employee } from '../people';
-import { loadMayDecide } from './deciders';
 import { inMonthOf } from './month';
 import { TOTALS } from './records';
 
@@ -49,17 +49,21 @@ export async function listRegister(
   );
   const mayDecide = await loadMayDecide(work);
 
-  return mapPage(page, employee => {
-    const {
-      id,
-      joinDate,
-      exitDate,
-      month: { recorded, totals },
-    } = employee;
+  // Most people share a branch and a week, so each date is worked out once for them all.
+  const known = new Map<string, WorkDay>();
+  function workDayOf(employeeId: string, date: IsoDate): WorkDay {
+    const posting = inForce(postings.get(employeeId) ?? [], date);
+    const key = `${date} ${posting.branchId} ${posting.week}`;
+    const day = known.get(key) ?? workDay(calendar, posting, date);
+    known.set(key, day);
+    return day;
+  }
+
+  return mapPage(page, ({ month: { recorded, totals }, ...employee }) => {
     const states = dates.map(date =>
       stateOf(recorded?.[date], {
-        isEmployed: joinDate <= date && date <= (exitDate ?? FOREVER),
-        workDay: workDay(calendar, inForce(postings.get(id) ?? [], date), date),
+        isEmployed: employee.joinDate <= date && date <= (employee.exitDate ?? FOREVER),
+        workDay: workDayOf(employee.id, date),
       }),
     );
     return { ...employee, states, totals, mayMark: mayDecide(employee) };

@@ -102,13 +102,15 @@ export async function recount(work: Work, dates: readonly IsoDate[]): Promise<vo
   }
   await work.db.run(sql`
     insert into closed_days (institution_id, date, branch_id, counts)
-    select b.institution_id, day, b.id, (
-      select coalesce(jsonb_object_agg(status, count), '{}') from (
-        select status, count(*) from attendance
-        where institution_id = b.institution_id and date = day and branch_id = b.id group by status
-      ) as by_status)
-    from unnest(${past}::date[]) as day, branches b
+    select b.institution_id, day, b.id,
+      coalesce(jsonb_object_agg(status, count) filter (where count > 0), '{}')
+    from unnest(${past}::date[]) as day cross join branches b
+      left join (
+        select date, branch_id, status, count(*) from attendance
+        where institution_id = ${work.institution.id} and date = any(${past}) group by 1, 2, 3
+      ) a on a.date = day and a.branch_id = b.id
     where b.institution_id = ${work.institution.id} and day <= ${lastClosed(work)}
+    group by day, b.id
     on conflict (institution_id, date, branch_id) do update set counts = excluded.counts`);
 }
 

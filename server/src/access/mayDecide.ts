@@ -1,7 +1,7 @@
-import { loadDeciders, type Subject } from '../../access/admins';
-import type { SignedInWork } from '../../access/scope';
+import { loadDeciders, type Subject } from './admins';
+import type { SignedInWork } from './scope';
 
-/** Says for any person whether this user may decide on their attendance. */
+/** Says for any person whether this user may decide their matters. */
 export async function loadMayDecide(work: SignedInWork): Promise<(subject: Subject) => boolean> {
   const decidersOf = await loadDeciders(work);
   return subject => decidersOf(subject).includes(work.actor.userId);
