@@ -40,7 +40,7 @@ test('8. a line of a finalized run cannot be edited', async ({ school, signIn })
 
 async function confirm(page, action: string) {
   await press(page, action);
-  await page.getByRole('alertdialog').getByRole('button', { name: action }).click();
+  await page.getByRole('dialog', { name: /\?$/ }).getByRole('button', { name: action }).click();
 }
 
 test('a bursar decides what is open, adds lectures, finalizes and publishes', async ({
@@ -74,7 +74,7 @@ test('a bursar decides what is open, adds lectures, finalizes and publishes', as
 
   await choose(page, 'Differs from last month');
   await expect(page).toHaveURL(/concern=changed/);
-  await expect(seen(page, 'Leave without pay −1,500')).toBeVisible();
+  await expect(seen(page, '−₹1,500.00 · Leave without pay')).toBeVisible();
   await confirm(page, 'Finalize');
   await confirm(page, 'Publish');
   await expect(seen(page, 'February 2027 is published')).toBeVisible();

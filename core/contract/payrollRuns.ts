@@ -42,7 +42,10 @@ const runPayslip = payslip.extend({
     .nullable()
     .describe('`former` left in an earlier month and is owed arrears'),
   change: z
-    .object({ amount: z.string(), reason: z.string() })
+    .object({
+      amount: z.string(),
+      reasons: z.array(z.object({ label: z.string(), effect: z.string() })),
+    })
     .nullable()
     .describe('How the net differs from last month’s'),
   canEdit: z.boolean(),

@@ -1,8 +1,8 @@
 import { expect, test } from 'vitest';
-import { absent, closed, feb, INR, payOf, rupees, SPLIT, unpaidLeave } from '../../test/pay';
+import { absent, closed, feb, payOf, rupees, SPLIT, unpaidLeave } from '../../test/pay';
 import { BEGINNING, datesBetween, datesIn } from '../dates';
 import { toDecimal } from '../money';
-import { explainChange } from './comparison';
+import { reasonsForChange } from './comparison';
 import { financialYearOf } from './financialYear';
 
 const MONDAY_TO_WEDNESDAY = [1, 1, 1, 0, 0, 0, 0];
@@ -108,9 +108,11 @@ test.each([
 test('a change from last month is explained by its largest causes', () => {
   const manual = [{ kind: 'allowance', label: 'Exam duty', rate: rupees(500) }];
   const now = payOf({ split: SPLIT, salary: rupees(36_000), away: unpaidLeave(feb(9)) });
-  expect(explainChange(now.lines, payOf({ manual }).lines, INR)).toBe(
-    'Gross +6,000; Leave without pay −1,800; Exam duty last month only −500',
-  );
+  expect(reasonsForChange(now.lines, payOf({ manual }).lines)).toEqual([
+    { label: 'Gross', effect: rupees(6000) },
+    { label: 'Leave without pay', effect: rupees(-1800) },
+    { label: 'Exam duty last month', effect: rupees(-500) },
+  ]);
 });
 
 test.each([

@@ -3,12 +3,12 @@ import type { RunPayslip } from '@school-hr/core/contract/payrollRuns';
 import Avatar from '../common/Avatar';
 import Badge from '../common/Badge';
 import Card from '../common/Card';
-import Icon from '../common/Icon';
 import Row from '../common/Row';
 import Stack from '../common/Stack';
 import type { Column } from '../common/TableRow';
 import Text from '../common/Text';
 import { Amount, moneyColumns, totalsNamed } from './moneyColumns';
+import NetChange from './NetChange';
 
 const MOVEMENTS = { joined: 'Joiner', left: 'Leaver', former: 'Arrears only' };
 
@@ -30,24 +30,6 @@ function Payee({ payslip }: { payslip: RunPayslip }): ReactElement {
   );
 }
 
-function Change({ change }: Pick<RunPayslip, 'change'>): ReactElement | null {
-  const isLess = change?.amount.startsWith('-');
-  return (
-    change && (
-      <Row gap="xs" align="flex-start">
-        <Icon
-          name={isLess ? 'trending-down' : 'trending-up'}
-          tone={isLess ? 'red' : 'emerald'}
-          size={16}
-        />
-        <Text kind="caption" tone="quiet">
-          {change.reason}
-        </Text>
-      </Row>
-    )
-  );
-}
-
 export const PAYSLIP_COLUMNS: Column<RunPayslip>[] = [
   {
     title: 'Employee',
@@ -59,7 +41,7 @@ export const PAYSLIP_COLUMNS: Column<RunPayslip>[] = [
           <Row>
             <Payee payslip={payslip} />
           </Row>
-          <Change change={payslip.change} />
+          {payslip.change && <NetChange change={payslip.change} brief />}
         </Stack>
       </Row>
     ),
@@ -97,7 +79,7 @@ export default function RunPayslipCard({
           </Stack>
         ))}
       </Row>
-      <Change change={payslip.change} />
+      {payslip.change && <NetChange change={payslip.change} brief />}
     </Card>
   );
 }

@@ -10,6 +10,7 @@ import Sheet from '../common/Sheet';
 import MoneyCard from '../payslips/MoneyCard';
 import PayLines from '../payslips/PayLines';
 import ManualLinesSheet from './ManualLinesSheet';
+import NetChange from './NetChange';
 
 interface Props {
   payslip: RunPayslip;
@@ -55,13 +56,7 @@ export default function RunPayslipSheet({ payslip, onEdited, onClose }: Props): 
           hint={`${payslip.branchName} · ${payslip.paidDays} of ${plural(payslip.workingDays, 'day')} paid`}
         />
       )}
-      {change && (
-        <Callout
-          icon="swap-vertical"
-          title={`${money(change.amount.replace('-', ''))} ${change.amount.startsWith('-') ? 'less' : 'more'} than last month`}
-          text={change.reason}
-        />
-      )}
+      {change && <NetChange change={change} />}
       <PayLines lines={payslip.lines} />
       <Columns least={96}>
         <Button

@@ -16,6 +16,7 @@ import RunSummary from '../../components/payroll/RunSummary';
 import RunTools from '../../components/payroll/RunTools';
 import { useSetParams } from '../../navigation/go';
 import { useRun, useRunPayslips } from '../../services/payroll';
+import { useIsWide } from '../../theme';
 
 interface Params {
   id: string;
@@ -27,10 +28,14 @@ function RunPayslips({ run, q, concern }: Omit<Params, 'id'> & { run: PayrollRun
   const setParams = useSetParams<Params>();
   const [opened, setOpened] = useState<RunPayslip>();
   const filter = (chosen?: Concern): void => setParams({ concern: chosen });
+  // On a phone a search moves to the top, where the keyboard leaves room for what it finds.
+  const showsOverview = useIsWide() || !q;
   const header = (
     <>
-      <RunSummary run={run} />
-      {run.state === 'draft' && <NeedsALook run={run} onShowFlagged={() => filter('flagged')} />}
+      {showsOverview && <RunSummary run={run} />}
+      {showsOverview && run.state === 'draft' && (
+        <NeedsALook run={run} onShowFlagged={() => filter('flagged')} />
+      )}
       <Section title="Payslips">
         <ConcernPills run={run} value={concern} onChange={filter} />
         <SearchBox

@@ -14,8 +14,10 @@ import GenerateCard from '../../components/payroll/GenerateCard';
 import { Amount, moneyColumns } from '../../components/payroll/moneyColumns';
 import RunCard from '../../components/payroll/RunCard';
 import { RUN_LOOKS, scopeOf } from '../../components/payroll/runLooks';
+import TotalFacts from '../../components/payslips/TotalFacts';
 import { go } from '../../navigation/go';
 import { useRuns } from '../../services/payroll';
+import { useIsWide } from '../../theme';
 
 const COLUMNS: Column<PayrollRun>[] = [
   { title: 'Month', cell: run => formatMonth(run.month) },
@@ -44,13 +46,22 @@ function RunRow({ run }: { run: PayrollRun }): ReactElement {
 }
 
 export default function PayrollScreen(): ReactElement {
+  const isWide = useIsWide();
   const runs = useRuns({});
   const [latest] = runs.data ?? [];
   const current = runs.data?.find(run => run.state !== 'published') ?? latest;
   const header = runs.data && (
     <>
       <Columns least={320}>
-        {current && <RunCard run={current} onPress={() => open(current)} />}
+        {current && (
+          <RunCard run={current} onPress={() => open(current)}>
+            {isWide && (
+              <Stack gap="xs">
+                <TotalFacts totals={current.totals} />
+              </Stack>
+            )}
+          </RunCard>
+        )}
         <GenerateCard key={latest?.month} latest={latest} />
       </Columns>
       <ListHeading title="Runs">

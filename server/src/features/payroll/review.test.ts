@@ -122,5 +122,8 @@ test('each concern is counted, and lists its payslips', async () => {
     );
   }
   const [{ change }] = await school.payslips(run);
-  expect(change).toEqual({ amount: '-1500.00', reason: 'Leave without pay −1,500' });
+  expect(change).toEqual({
+    amount: '-1500.00',
+    reasons: [{ label: 'Leave without pay', effect: '-1500.00' }],
+  });
 });

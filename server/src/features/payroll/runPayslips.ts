@@ -2,7 +2,7 @@ import type { Page } from '@school-hr/core/contract/fields';
 import type { ManualLine, payrollRoutes, RunPayslip } from '@school-hr/core/contract/payrollRuns';
 import type { InputOf } from '@school-hr/core/contract/route';
 import { subtract } from '@school-hr/core/rules/money';
-import { explainChange } from '@school-hr/core/rules/payroll/comparison';
+import { reasonsForChange } from '@school-hr/core/rules/payroll/comparison';
 import { netOf, type ManualEntry, type PayLine } from '@school-hr/core/rules/payroll/lines';
 import { assertMayDecide, loadDeciders, type Subject } from '../../access/admins';
 import { scoped, type ScopedWork } from '../../access/scope';
@@ -51,7 +51,10 @@ async function loadPresenter(work: ScopedWork): Promise<(row: Row) => RunPayslip
     manualLines: presentManual(work, row.manual),
     change: row.lastMonths && {
       amount: showAmount(work, subtract(row.net, netOf(row.lastMonths))),
-      reason: explainChange(row.lines, row.lastMonths, work.institution.currency),
+      reasons: reasonsForChange(row.lines, row.lastMonths).map(({ label, effect }) => ({
+        label,
+        effect: showAmount(work, effect),
+      })),
     },
     canEdit: row.state === 'draft' && decidersOf(row.owner).includes(work.actor.userId),
   });
