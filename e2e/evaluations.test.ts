@@ -173,3 +173,38 @@ test('a Branch Admin who opens their own unreleased evaluation by link is denied
   await page.goto(`/evaluations/${id}`);
   await expect(seen(page, 'Access denied')).toBeVisible();
 });
+
+test('a cycle starts from an earlier one, for one department, and is edited and deleted', async ({
+  school,
+  signIn,
+}) => {
+  const { admin } = await startCycle(school);
+  const page = await signIn(admin);
+  await page.goto('/cycles');
+  await press(page, 'New cycle');
+  await choose(page, 'Teaching staff');
+  await expect(page.getByLabel('Criterion 5', { exact: true })).toHaveValue('Professional conduct');
+  await choose(page, 'Spring review');
+  await press(page, 'Remove criterion 1');
+  await press(page, 'Add a criterion');
+  await press(page, 'What 1 to 5 mean');
+  await fill(page, { Name: 'Labs', 'Criterion 2': 'Safety', '5 · Outstanding': 'No accidents' });
+  await page.getByRole('switch', { name: 'Every department' }).click();
+  await page.getByRole('checkbox', { name: 'Science' }).click();
+  await press(page, 'Save');
+  await expect(seen(page, '0 of 2 scored')).toBeVisible();
+  const path = new URL(page.url()).pathname;
+  expect((await admin.get(path)).criteria).toEqual([
+    { name: 'Conduct', weight: 40 },
+    { name: 'Safety', weight: 60, levels: ['', '', '', '', 'No accidents'] },
+  ]);
+
+  await press(page, 'Edit cycle');
+  await fill(page, { Name: 'Lab review' });
+  await press(page, 'Save');
+  await expect(seen(page, 'Lab review')).toBeVisible();
+  await press(page, 'Delete');
+  await page.getByRole('dialog').getByRole('button', { name: 'Delete' }).click();
+  await expect(button(page, 'New cycle')).toBeVisible();
+  expect((await admin.try.get(path)).status).toBe(404);
+});

@@ -1,5 +1,4 @@
 import { useState, type ReactElement } from 'react';
-import { useFieldArray } from 'react-hook-form';
 import { MOST_CRITERIA, type Criterion } from '@school-hr/core/contract/cycles';
 import { isSame } from '@school-hr/core/rules/changes';
 import { FULL_WEIGHT, weightOf } from '@school-hr/core/rules/evaluation';
@@ -11,6 +10,7 @@ import Callout from '../common/Callout';
 import Pills from '../common/Pills';
 import Section from '../common/Section';
 import Field from '../form/Field';
+import RowsField from '../form/RowsField';
 import CriterionFields from './CriterionFields';
 import type { CycleForm } from './cycleForm';
 
@@ -39,10 +39,6 @@ interface Props {
 }
 
 export default function CriteriaField({ form, isNew, frozen }: Props): ReactElement {
-  const { fields, append, remove, replace } = useFieldArray({
-    control: form.control,
-    name: 'criteria',
-  });
   const [start, setStart] = useState('blank');
   const earlier = useCycles({}).data?.slice(0, EARLIER_CYCLES_OFFERED) ?? [];
   const starts = [
@@ -55,12 +51,17 @@ export default function CriteriaField({ form, isNew, frozen }: Props): ReactElem
   async function startFrom(chosen: string): Promise<void> {
     if (isSame(form.getValues('criteria'), criteriaOf(start)) || (await ask(REPLACE))) {
       setStart(chosen);
-      replace(criteriaOf(chosen));
+      form.setValue('criteria', criteriaOf(chosen), { shouldDirty: true });
+      form.clearErrors('criteria');
     }
   }
-  function add(): void {
-    append({ name: '', weight: Math.max(FULL_WEIGHT - weightOf(form.getValues('criteria')), 0) });
-  }
+  const blank = (): Criterion => ({
+    name: '',
+    weight: Math.max(FULL_WEIGHT - weightOf(form.getValues('criteria')), 0),
+  });
+  const row = (index: number): ReactElement => (
+    <CriterionFields key={index} form={form} index={index} frozen={frozen} />
+  );
 
   return (
     <Section title="Criteria">
@@ -75,23 +76,18 @@ export default function CriteriaField({ form, isNew, frozen }: Props): ReactElem
           />
         </Field>
       )}
-      {frozen && (
-        <Callout
-          icon="lock-closed"
-          text="Scoring has begun, so only the descriptions can change."
-        />
-      )}
-      {fields.map(({ id }, index) => (
-        <CriterionFields
-          key={id}
-          form={form}
-          index={index}
-          frozen={frozen}
-          onRemove={() => remove(index)}
-        />
-      ))}
-      {!frozen && fields.length < MOST_CRITERIA && (
-        <Button label="Add criterion" icon="add" look="tinted" size="small" onPress={add} />
+      {frozen ? (
+        <>
+          <Callout
+            icon="lock-closed"
+            text="Scoring has begun, so only the descriptions can change."
+          />
+          {form.getValues('criteria').map((_, index) => row(index))}
+        </>
+      ) : (
+        <RowsField form={form} name="criteria" thing="criterion" most={MOST_CRITERIA} blank={blank}>
+          {row}
+        </RowsField>
       )}
     </Section>
   );

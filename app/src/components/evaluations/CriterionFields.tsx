@@ -2,7 +2,6 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { scoreName, SCORES } from '@school-hr/core/rules/evaluation';
 import Button from '../common/Button';
-import IconButton from '../common/IconButton';
 import Row from '../common/Row';
 import Stack from '../common/Stack';
 import NumberField from '../form/NumberField';
@@ -13,13 +12,11 @@ interface Props {
   form: CycleForm;
   index: number;
   frozen: boolean;
-  onRemove(): void;
 }
 
-export default function CriterionFields({ form, index, frozen, onRemove }: Props): ReactElement {
+export default function CriterionFields({ form, index, frozen }: Props): ReactElement {
   const [isDescribing, setDescribing] = useState(false);
   const path = `criteria.${index}` as const;
-  const title = `Criterion ${index + 1}`;
 
   function toggleDescriptions(): void {
     form.setValue(`${path}.levels`, form.getValues(`${path}.levels`) ?? SCORES.map(() => ''));
@@ -30,7 +27,12 @@ export default function CriterionFields({ form, index, frozen, onRemove }: Props
     <Stack gap="xs">
       <Row align="flex-start">
         <Stack grow>
-          <TextField form={form} name={`${path}.name`} label={title} readOnly={frozen} />
+          <TextField
+            form={form}
+            name={`${path}.name`}
+            label={`Criterion ${index + 1}`}
+            readOnly={frozen}
+          />
         </Stack>
         <Stack style={styles.weight}>
           <NumberField
@@ -43,7 +45,7 @@ export default function CriterionFields({ form, index, frozen, onRemove }: Props
           />
         </Stack>
       </Row>
-      <Row style={styles.links}>
+      <Row>
         <Button
           label="What 1 to 5 mean"
           icon={isDescribing ? 'chevron-up' : 'chevron-down'}
@@ -51,9 +53,6 @@ export default function CriterionFields({ form, index, frozen, onRemove }: Props
           size="small"
           onPress={toggleDescriptions}
         />
-        {!frozen && (
-          <IconButton icon="trash-outline" label={`Remove ${title}`} onPress={onRemove} />
-        )}
       </Row>
       {isDescribing &&
         SCORES.map(score => (
@@ -68,7 +67,4 @@ export default function CriterionFields({ form, index, frozen, onRemove }: Props
   );
 }
 
-const styles = StyleSheet.create({
-  weight: { width: 92 },
-  links: { justifyContent: 'space-between' },
-});
+const styles = StyleSheet.create({ weight: { width: 72 } });

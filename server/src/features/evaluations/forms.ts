@@ -23,16 +23,18 @@ export interface Form extends Omit<Evaluation, keyof Written | 'may'>, Answers, 
 
 const FORMS = sql`${EMPLOYEES}
   join evaluations v on v.employee_id = e.id
-  join cycles c on c.id = v.cycle_id
-  left join evaluation_results r on r.cycle_id = v.cycle_id and r.employee_id = v.employee_id`;
+  join cycles c on c.id = v.cycle_id`;
 
-const RELEASED = sql`(v.submitted and r.released_on is not null)`;
+const HAS_RESULT = sql`(select released_on from evaluation_results
+  where cycle_id = v.cycle_id and employee_id = v.employee_id) is not null`;
+
+const RELEASED = sql`(v.submitted and ${HAS_RESULT})`;
 
 const COLUMNS = sql`v.id, v.cycle_id, v.employee_id, v.evaluator_id, v.evaluator_name, v.is_self,
   v.is_named, v.scores, v.remarks, v.points, v.comment, v.goals, v.submitted, v.return_reason,
   v.amendments, c.name as cycle_name, c.criteria, u.name as employee_name, e.user_id, u.role,
   u.branch_id, ${RELEASED} as released,
-  coalesce(r.released_on, c.released_on) is not null as is_closed`;
+  c.released_on is not null or ${HAS_RESULT} as is_closed`;
 
 /** Who may read a form: those who oversee the person, its evaluator, and after release the person. */
 function isReadable(work: ScopedWork): Sql {

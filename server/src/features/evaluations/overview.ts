@@ -3,8 +3,9 @@ import type { InputOf } from '@school-hr/core/contract/route';
 import { spreadOf } from '@school-hr/core/rules/evaluation';
 import type { ScopedWork } from '../../access/scope';
 import { join, raw, sql, type Sql } from '../../db/sql';
+import { EMPLOYEES } from '../people';
 import { requireCycle, type CycleRow } from './cycles';
-import { COUNTS, mayKnowOf, overseen, roster, STAGE } from './roster';
+import { COUNTS, mayKnowOf, overseen, STAGE } from './roster';
 
 const MOST_AVERAGES = 200;
 const AVERAGE = sql`round(avg(points) / 100, 2)`;
@@ -47,8 +48,8 @@ async function sumUpForms(
   return work.db.one(sql`
     with forms as (
       select v.evaluator_id, v.evaluator_name, v.scores, v.points
-      from ${roster(cycle)} join evaluations v on v.employee_id = e.id
-      where v.cycle_id = ${cycle.id} and ${COUNTS} and ${await mayKnowOf(work, branchId)})
+      from ${EMPLOYEES} join evaluations v on v.employee_id = e.id
+      where v.cycle_id = ${cycle.id} and ${COUNTS} and ${await mayKnowOf(work, cycle, branchId)})
     select count(*), json_build_array(${join(means)}) as means,
       ${averages(sql`select max(evaluator_name) as name, count(*), ${AVERAGE} as average from forms group by evaluator_id`)} as by_evaluator
     from forms`);

@@ -6,10 +6,15 @@ import type { CycleRow } from './cycles';
 
 // Who takes part is worked out when asked, so someone hired mid-cycle joins it by themselves.
 
-/** Every employee as `e` and `u`, with their result in the cycle, if released, as `r`. */
+/**
+ * Every employee as `e` and `u`, with their result in the cycle, if released, as `r`. The planner
+ * takes a new cycle to have one row and would run a plain join as a quadratic loop; `limit` keeps
+ * this a look-up by key.
+ */
 export function roster(cycle: CycleRow): Sql {
-  return sql`${EMPLOYEES}
-    left join evaluation_results r on r.cycle_id = ${cycle.id} and r.employee_id = e.id`;
+  return sql`${EMPLOYEES} left join lateral (
+    select * from evaluation_results where cycle_id = ${cycle.id} and employee_id = e.id limit 1
+  ) as r on true`;
 }
 
 /** The active staff of the cycle's branch and departments: today, or when it was released. */
@@ -50,13 +55,19 @@ export async function overseen(
         count(*) filter (where not v.submitted and not v.is_self) as drafts,
         count(*) filter (where v.submitted and v.is_self) as self_reviews
       from ${formsAbout(cycle)}) as f`,
-    where: sql`${await mayKnowOf(work, branchId)}
+    where: sql`${await mayKnowOf(work, cycle, branchId)}
       and (${takesPart(work, cycle)} or f.points is not null or f.drafts > 0)`,
   };
 }
 
-/** A condition on the roster: within reach, and not the user's own unreleased result. */
-export async function mayKnowOf(work: ScopedWork, branchId?: string | null): Promise<Sql> {
+/** A condition on `users u`: within reach, and not the user's own unreleased result. */
+export async function mayKnowOf(
+  work: ScopedWork,
+  cycle: CycleRow,
+  branchId?: string | null,
+): Promise<Sql> {
+  const { userId, employeeId } = work.actor;
   return sql`${await usersInView(work, branchId)}
-    and (u.id <> ${work.actor.userId} or r.released_on is not null)`;
+    and (u.id <> ${userId} or exists (
+      select from evaluation_results where cycle_id = ${cycle.id} and employee_id = ${employeeId}))`;
 }

@@ -10,37 +10,42 @@ import type { ScopedWork } from '../../access/scope';
 import { fetchPage, mapPage } from '../../db/paging';
 import { andMatches } from '../../db/search';
 import { sql, when, type Sql } from '../../db/sql';
+import { EMPLOYEES } from '../people';
 import { findOpenCycles, readCycle, requireCycle, type CycleRow } from './cycles';
 import { findResults } from './history';
-import { formsAbout, roster, takesPart } from './roster';
+import { formsAbout, takesPart } from './roster';
 import { isManager, loadViewer, type Viewer } from './viewer';
 
+/** Conditions on `employees e` and `users u`. */
 interface Worklist {
-  /** The roster, with the user's own form about each person as `mine`. */
-  from: Sql;
   among: Sql;
   toDo: Sql;
+  done: Sql;
 }
-
-const DONE = sql`mine.submitted`;
 
 /** A user's forms, their self-review, and for an admin everyone who has no evaluator yet. */
 function worklist(work: ScopedWork, viewer: Viewer, cycle: CycleRow): Worklist {
   const { userId, employeeId } = work.actor;
-  const assigned = sql`array(
-    select employee_id from evaluations where evaluator_id = ${userId} and cycle_id = ${cycle.id})`;
-  const unclaimed = sql`not exists (select from ${formsAbout(cycle)} and not v.is_self)`;
+  const mine = sql`evaluator_id = ${userId}`;
+  const subjectsOf = (forms: Sql): Sql =>
+    sql`select employee_id from evaluations where cycle_id = ${cycle.id} and ${forms}`;
+  // With `is true` the subquery is hashed once and never joined, however stale the statistics are.
+  const isIn = (ids: Sql): Sql => sql`((e.id in (${ids})) is true)`;
+  const hasMine = (state: Sql): Sql => sql`case when ${viewer.judged}
+    then ${isIn(subjectsOf(sql`${mine} and ${state}`))}
+    else ${isIn(subjectsOf(sql`${mine} and ${state} and (is_named or is_self)`))} end`;
+  const begun = sql`${hasMine(sql`not submitted`)}
+    and not ${isIn(sql`select employee_id from evaluation_results where cycle_id = ${cycle.id}`)}`;
+  const unclaimed = sql`${viewer.judged} and not ${isIn(subjectsOf(sql`not is_self`))}
+    ${when(cycle.selfReview, sql`or u.id = ${userId} and not ${isIn(subjectsOf(mine))}`)}`;
   return {
-    from: sql`${roster(cycle)} left join evaluations mine
-      on mine.cycle_id = ${cycle.id} and mine.employee_id = e.id and mine.evaluator_id = ${userId}
-        and (mine.is_named or mine.is_self or ${viewer.judged})`,
     among: isManager(work)
       ? sql`u.institution_id = ${work.institution.id}`
-      : sql`e.id = any(${assigned} || ${employeeId}::uuid)`,
+      : sql`e.id = any(array(${subjectsOf(mine)}) || ${employeeId}::uuid)`,
     toDo: cycle.releasedOn
       ? sql`false`
-      : sql`r.released_on is null and coalesce(not mine.submitted, ${takesPart(work, cycle)}
-          and (${viewer.judged} and ${unclaimed} ${when(cycle.selfReview, sql`or u.id = ${userId}`)}))`,
+      : sql`(${begun} or ${takesPart(work, cycle)} and (${unclaimed}))`,
+    done: hasMine(sql`submitted`),
   };
 }
 
@@ -49,7 +54,7 @@ export async function listScoring(
   input: InputOf<typeof scoringRoutes.list>,
 ): Promise<Page<ScoringItem>> {
   const cycle = await requireCycle(work, input.id);
-  const { from, among, toDo } = worklist(work, await loadViewer(work), cycle);
+  const { among, toDo, done } = worklist(work, await loadViewer(work), cycle);
   const page = await fetchPage<Omit<ScoringItem, 'total'> & { points: number | null }>(
     work.db,
     {
@@ -59,8 +64,10 @@ export async function listScoring(
           when mine.return_reason is not null then 'returned'
           when mine.scores <> '{}' then 'draft'
           else 'blank' end as progress`,
-      from,
-      where: sql`${among} and ${input.done ? DONE : toDo}
+      from: sql`${EMPLOYEES} left join lateral (
+        select v.* from ${formsAbout(cycle)} and v.evaluator_id = ${work.actor.userId} limit 1
+      ) as mine on true`,
+      where: sql`${among} and ${input.done ? done : toDo}
         ${when(isManager(work), andMatches('e.search_text', input.q))}`,
       orderBy: ['lower(u.name)', 'u.id'],
     },
@@ -76,9 +83,9 @@ export async function nextToScore(
   cycle: CycleRow,
   { name, userId }: { name: string; userId: string },
 ): Promise<string | null> {
-  const { from, among, toDo } = worklist(work, viewer, cycle);
+  const { among, toDo } = worklist(work, viewer, cycle);
   const first = (side: Sql): Sql => sql`(
-    select e.id from ${from}
+    select e.id from ${EMPLOYEES}
     where ${among} and ${toDo} and u.id <> ${viewer.userId}
       and (lower(u.name), u.id) ${side} (lower(${name}), ${userId})
     order by lower(u.name), u.id limit 1)`;
@@ -89,10 +96,10 @@ export async function nextToScore(
 }
 
 function countForms(work: ScopedWork, viewer: Viewer, cycle: CycleRow): Promise<ScoringProgress> {
-  const { from, among, toDo } = worklist(work, viewer, cycle);
+  const { among, toDo, done } = worklist(work, viewer, cycle);
   return work.db.one(sql`
-    select count(*) filter (where ${toDo}) as to_do, count(*) filter (where ${DONE}) as done
-    from ${from} where ${among}`);
+    select count(*) filter (where ${toDo}) as to_do, count(*) filter (where ${done}) as done
+    from ${EMPLOYEES} where ${among}`);
 }
 
 export async function readProgress(
