@@ -7,7 +7,7 @@ test('an Admin splits gross and sets up a provident fund by its live example', a
 }) => {
   await school.enter();
   const page = await signIn(school.admin, WIDE);
-  await page.goto('/pay-setup');
+  await press(page, 'Pay set-up');
 
   await press(page, /Salary split/);
   await press(page, 'Add a part');
@@ -44,7 +44,8 @@ test('a rise for a department shows its cost first, and can be withdrawn', async
   await school.enter({ name: 'Meera Nair' });
   await school.enter({ department: 'Arts' });
   const page = await signIn(school.admin);
-  await page.goto('/pay-setup');
+  await openTab(page, 'More');
+  await press(page, 'Pay set-up');
   await press(page, /Give a rise/);
   await fill(page, { 'Rise (%)': '5' });
   await choose(page, 'Science');
@@ -66,7 +67,8 @@ test('a teacher reads, and cannot change, the pay that an Admin set for them', a
 }) => {
   const teacher = await school.hire();
   const page = await signIn(school.admin);
-  await page.goto(`/people/${teacher.id}`);
+  await openTab(page, 'People');
+  await seen(page, teacher.name).click();
   await press(page, 'Salary and bank');
   await press(page, 'Revise salary');
   await fill(page, { 'New monthly gross (INR)': '36000' });
