@@ -45,7 +45,8 @@ export const test = base.extend<Fixtures, { server: TestServer }>({
       await press(page, 'Send code');
       await page.getByLabel('Sign-in code').waitFor();
       await page.getByLabel('Sign-in code').fill(server.codeFor(email));
-      await page.getByLabel('Sign-in code').waitFor({ state: 'detached' });
+      // Stored, and not only shown, so that a test can reload at once.
+      await expect.poll(() => page.evaluate('JSON.stringify(localStorage)')).toContain(email);
       return page;
     });
     await Promise.all(contexts.map(context => context.close()));

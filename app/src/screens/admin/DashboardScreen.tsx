@@ -3,6 +3,7 @@ import AttendanceTrend from '../../components/attendance/AttendanceTrend';
 import HeldDatesCallout from '../../components/attendance/HeldDatesCallout';
 import TodayCounts from '../../components/attendance/TodayCounts';
 import BranchFilter from '../../components/calendar/BranchFilter';
+import Columns from '../../components/common/Columns';
 import Loaded from '../../components/common/Loaded';
 import Screen from '../../components/common/Screen';
 import FirstSteps from '../../components/dashboard/FirstSteps';
