@@ -1,10 +1,12 @@
 import { readFile } from 'node:fs/promises';
+import { DAY_MS } from '@school-hr/core/rules/dates';
 import { february, hireSeveral } from '../server/test/attendance';
 import {
   button,
   choose,
   expect,
   fill,
+  goOffline,
   openTab,
   press,
   seen,
@@ -119,4 +121,24 @@ test('a date on which nobody checked in is excused in one step', async ({ school
 
   await expect(seen(page, 'Nothing on hold')).toBeVisible();
   expect(await february(school, teacher)).toEqual({ 1: 'holiday' });
+});
+
+test('a second tap asks before checking out, and next morning the button says Check in, even offline', async ({
+  school,
+  signIn,
+}) => {
+  const teacher = await school.hire();
+  school.setClock('2027-02-01 09:00');
+  await teacher.checkIn();
+  const page = await signIn(teacher);
+  await press(page, 'Check out');
+  await expect(seen(page, 'Check out already?')).toBeVisible();
+  await press(page, 'Cancel');
+
+  await goOffline(page);
+  await page.clock.install({ time: Date.now() + DAY_MS });
+  await page.reload();
+
+  await expect(button(page, 'Check in')).toBeVisible();
+  await expect(seen(page, 'Tue 2 Feb 2027')).toBeVisible();
 });

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import type { AttendanceDay } from '@school-hr/core/contract/attendance';
 import { formatDistance } from '@school-hr/core/rules/format';
 import { useProfile } from '../../store/profile';
@@ -23,7 +24,10 @@ function notesOn({ record, due, dayName, leave, workStart }: AttendanceDay): str
   const isDue = due > 0 && leave !== 'whole';
   return [
     dayName,
-    isDue && leave !== 'first' && !record && `Work starts at ${workStart}`,
+    isDue &&
+      leave !== 'first' &&
+      (!record || record.status === 'late') &&
+      `Work starts at ${workStart}`,
     isDue && due < 1 && 'Half day',
     isDue && leave && `On leave for the ${leave} half`,
     record?.checkIn && `${formatDistance(record.distanceM ?? 0)} from the campus centre`,
@@ -62,12 +66,16 @@ export default function DayCard({ day, heading, minutesSoFar }: Props): ReactEle
         <Row gap="xs">
           <Figure label="In" value={arrived ?? '–'} />
           <Figure label="Out" value={left ?? '–'} />
-          <Figure
-            label="On campus"
-            value={minutes === undefined || day.state === 'outside' ? '–' : formatMinutes(minutes)}
-          />
+          <Row style={styles.wider}>
+            <Figure
+              label="On campus"
+              value={minutes === undefined ? '–' : formatMinutes(minutes)}
+            />
+          </Row>
         </Row>
       ) : null}
     </Card>
   );
 }
+
+const styles = StyleSheet.create({ wider: { flex: 1.4 } });

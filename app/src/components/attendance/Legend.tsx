@@ -1,13 +1,25 @@
 import type { ReactElement } from 'react';
-import type { BadgeLook } from '../common/Badge';
+import { StyleSheet } from 'react-native';
+import { dayState, type DayState } from '@school-hr/core/contract/attendance';
+import { SPACE } from '../../theme';
 import Icon from '../common/Icon';
 import Row from '../common/Row';
 import Text from '../common/Text';
+import { STANDING_LOOKS, WAITING } from './standings';
 
-export default function Legend({ looks }: { looks: readonly Required<BadgeLook>[] }): ReactElement {
+interface Props {
+  /** Only what is on show is explained. */
+  states: readonly (DayState | null)[];
+  withWaiting?: boolean;
+}
+
+export default function Legend({ states, withWaiting }: Props): ReactElement {
+  const looks = dayState.options
+    .filter(state => state !== 'off' && states.includes(state))
+    .map(state => STANDING_LOOKS[state]);
   return (
-    <Row wrap aria-hidden>
-      {looks.map(({ label, icon, tone }) => (
+    <Row wrap aria-hidden style={styles.legend}>
+      {(withWaiting ? [...looks, WAITING] : looks).map(({ label, icon, tone }) => (
         <Row key={label} gap="xs">
           <Icon name={icon} tone={tone} size={14} />
           <Text kind="caption" tone="quiet">
@@ -18,3 +30,5 @@ export default function Legend({ looks }: { looks: readonly Required<BadgeLook>[
     </Row>
   );
 }
+
+const styles = StyleSheet.create({ legend: { rowGap: SPACE.xs, minHeight: SPACE.xl } });

@@ -1,9 +1,5 @@
 import type { ReactElement } from 'react';
-import {
-  dayState,
-  type AttendanceDay,
-  type AttendanceMonth,
-} from '@school-hr/core/contract/attendance';
+import type { AttendanceDay, AttendanceMonth } from '@school-hr/core/contract/attendance';
 import type { IsoDate, IsoMonth } from '@school-hr/core/rules/dates';
 import { plural } from '@school-hr/core/rules/format';
 import Card from '../common/Card';
@@ -32,9 +28,6 @@ function markOf(day?: AttendanceDay): DayMark | undefined {
 
 export default function MonthSummary({ month, days, totals, onOpen }: Props): ReactElement {
   const timedDays = days.filter(({ record }) => record?.minutes).length;
-  const looks = dayState.options
-    .filter(state => state !== 'off' && days.some(day => day.state === state))
-    .map(state => STANDING_LOOKS[state]);
   return (
     <>
       <Card tone="blue">
@@ -50,7 +43,10 @@ export default function MonthSummary({ month, days, totals, onOpen }: Props): Re
         markOf={date => markOf(days.find(day => day.date === date))}
         onPress={onOpen}
       />
-      <Legend looks={days.some(day => day.correctionPending) ? [...looks, WAITING] : looks} />
+      <Legend
+        states={days.map(day => day.state)}
+        withWaiting={days.some(day => day.correctionPending)}
+      />
       {timedDays + totals.outside + totals.held > 0 && (
         <Card>
           {timedDays > 0 && (

@@ -1,6 +1,5 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
-import { dayState } from '@school-hr/core/contract/attendance';
 import { month as monthField } from '@school-hr/core/contract/fields';
 import { MOST_PEOPLE_MARKED, type RegisterRow } from '@school-hr/core/contract/register';
 import { monthOf, type IsoDate } from '@school-hr/core/rules/dates';
@@ -10,7 +9,6 @@ import MarkSheet from '../../components/attendance/MarkSheet';
 import RegisterCard from '../../components/attendance/RegisterCard';
 import RegisterLine, { RegisterHeading } from '../../components/attendance/RegisterLine';
 import RegisterTick from '../../components/attendance/RegisterTick';
-import { STANDING_LOOKS } from '../../components/attendance/standings';
 import BranchFilter from '../../components/calendar/BranchFilter';
 import Button from '../../components/common/Button';
 import Columns from '../../components/common/Columns';
@@ -36,7 +34,6 @@ interface Params {
 
 // Below this, a month's columns beside the sidebar are too narrow to click.
 const GRID_FROM_WIDTH = 1180;
-const LOOKS = dayState.options.filter(state => state !== 'off').map(state => STANDING_LOOKS[state]);
 
 export default function RegisterScreen({ month: asked, branchId, q }: Params): ReactElement {
   const setParams = useSetParams<Params>();
@@ -95,13 +92,13 @@ export default function RegisterScreen({ month: asked, branchId, q }: Params): R
         />
       </Columns>
       <BranchFilter value={branchId} onChange={value => setParams({ branchId: value })} />
-      <Legend looks={LOOKS} />
+      <Legend states={list.data?.flatMap(row => row.states) ?? []} />
     </>
   );
   const footer = chosen.length > 0 && (
     <ListHeading title={`${chosen.length} selected`}>
       <Button label="Clear" look="link" size="small" onPress={() => setChosen([])} />
-      <Button label="All shown" look="link" size="small" onPress={() => choose(list.data)} />
+      <Button label="All" look="link" size="small" onPress={() => choose(list.data)} />
       <Button label="Correct" size="small" onPress={() => setMarking(true)} />
     </ListHeading>
   );

@@ -56,6 +56,13 @@ test('a retry returns the first result, and any other second check-in is refused
   expect((await attempt()).status).toBe(409);
 });
 
+test('yesterday’s id cannot make today’s record', async () => {
+  const { attempt, school } = await teacherAt('2027-02-01 09:00');
+  const { id } = (await attempt()).body;
+  school.setClock('2027-02-02 09:00');
+  expect((await attempt({ id })).status).toBe(409);
+});
+
 test('twenty check-ins at once make one record and one audit row', async () => {
   const { attempt, teacher } = await teacherAt('2027-02-01 09:00');
   const replies = await Promise.all(Array.from({ length: 20 }, () => attempt()));

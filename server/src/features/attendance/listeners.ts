@@ -4,10 +4,10 @@ import type { Listener } from '../../work/events';
 import type { Work } from '../../work/work';
 import { calendarChanged } from '../calendar';
 import { leaveDaysChanged } from '../leave';
-import { employmentChanged } from '../people';
+import { employeeDeleting, employmentChanged } from '../people';
 import { settleClosedDates } from './close';
 import { loadDays } from './days';
-import { lockAttendance, settle } from './settle';
+import { lockAttendance, recount, settle } from './settle';
 import { daysThatMatter, type Span } from './span';
 
 async function settleSpan(work: Work, span: Span): Promise<void> {
@@ -35,10 +35,22 @@ async function settleEveryone(work: Work, { start, end }: Span): Promise<void> {
   await settleSpan(work, { start: later(start, addDays(closed.last, 1)), end });
 }
 
+async function uncount(work: Work, { employeeId }: { employeeId: string }): Promise<void> {
+  await lockAttendance(work);
+  const records = await work.db.all<{ date: IsoDate }>(
+    sql`delete from attendance where employee_id = ${employeeId} returning date`,
+  );
+  await recount(
+    work,
+    records.map(({ date }) => date),
+  );
+}
+
 export const listeners: Listener[] = [
   leaveDaysChanged.listener(settlePeople),
   calendarChanged.listener(settleEveryone),
   employmentChanged.listener((work, { employeeIds, from }) =>
     settlePeople(work, { employeeIds, start: from, end: FOREVER }),
   ),
+  employeeDeleting.listener(uncount),
 ];

@@ -84,6 +84,12 @@ test('the trend has each working day, and follows later corrections', async () =
   ]);
 });
 
+test('someone entered by mistake leaves the trend when deleted', async () => {
+  const { school, teacher } = await afterAWeek();
+  await school.admin.delete(`/people/${teacher.id}`);
+  expect((await school.admin.get('/attendance/trend')).days).toEqual([]);
+});
+
 test('a bulk correction skips days off, tells each person once, and can be sent twice', async () => {
   const school = await newSchool({ at: '2027-02-04' });
   const party = await hireSeveral(school, 2);

@@ -18,7 +18,7 @@ async function schoolWithLeave() {
   async function grantLeave(start, end = start, fields = {}) {
     const request = { typeId: type.id, start, end, halfDay: false, reason: 'Course', ...fields };
     const { id } = await teacher.post('/leave', request);
-    await school.admin.post(`/leave/${id}/approve`);
+    return school.admin.post(`/leave/${id}/approve`);
   }
   return { school, teacher, grantLeave };
 }
@@ -42,6 +42,16 @@ test('approved leave shows at once, for days to come and in place of absences', 
     5: 'on_leave',
     8: 'on_leave',
   });
+});
+
+test('leave that is withdrawn gives back its absences and its days to come', async () => {
+  const { school, teacher, grantLeave } = await schoolWithLeave();
+  const { id } = await grantLeave('2027-02-01', '2027-02-04');
+  await school.advanceTo('2027-02-02 09:00');
+  await teacher.checkIn();
+  await teacher.post(`/leave/${id}/withdraw`, { reason: 'Course cancelled' });
+  await school.admin.post(`/leave/${id}/approve`);
+  expect(await february(school, teacher)).toEqual({ 1: 'absent', 2: 'present' });
 });
 
 test.each(['before', 'after'])(
