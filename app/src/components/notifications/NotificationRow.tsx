@@ -18,7 +18,7 @@ export default function NotificationRow({
   const styles = useStyles();
   const { today } = useProfile();
   const { text, read, date, time } = notification;
-  const { title, icon, tone } = lookOf(notification);
+  const { icon, tone } = lookOf(notification);
   return (
     <Tappable
       style={[styles.row, !read && styles.unread]}
@@ -30,7 +30,7 @@ export default function NotificationRow({
           {text}
         </Text>
         <Text kind="caption" tone="quiet">
-          {`${title} · ${formatRecent(date, today)}, ${time}`}
+          {`${formatRecent(date, today)}, ${time}`}
         </Text>
       </Stack>
       {!read && <View role="img" aria-label="Unread" style={styles.dot} />}
