@@ -72,23 +72,24 @@ export function useMarking({ classId, className, date, saved, students }: RollCa
     return students.some(({ present }) => present === null) ? 'unmarked' : 'saved';
   }
 
+  function keep(kept: UnsentMarks['marks']): UnsentMarks {
+    const values = { marks: kept, basedOn: unsent ? unsent.basedOn : saved?.revision };
+    store.dispatch(formTyped({ key, values }));
+    return values;
+  }
+
   return {
     students: shown,
     state: stateOf(),
-    toggle(studentId) {
-      const values: UnsentMarks = {
-        marks: marks.map(mark =>
-          mark.studentId === studentId ? { studentId, present: !mark.present } : mark,
-        ),
-        basedOn: unsent ? unsent.basedOn : saved?.revision,
-      };
-      store.dispatch(formTyped({ key, values }));
+    toggle(id) {
+      keep(marks.map(mark => (mark.studentId === id ? { ...mark, present: !mark.present } : mark)));
     },
     discard() {
       store.dispatch(formForgotten(key));
       discardDraft(key);
     },
     async save() {
+      const sent = keep(marks);
       const input = { id: newId(), classId, date, marks, basedOn: saved?.revision };
       const reply = await sendOrQueue(classRoutes.mark, input, {
         key,
@@ -96,7 +97,7 @@ export function useMarking({ classId, className, date, saved, students }: RollCa
       });
       await screensRefreshed();
       // A student who was toggled while this was on its way is still unsaved.
-      if (store.getState().drafts.typed[key] === typed) {
+      if (store.getState().drafts.typed[key] === sent) {
         store.dispatch(formForgotten(key));
       }
       return reply !== null;

@@ -32,7 +32,8 @@ test.each([
   ['1.2.3', undefined],
   ['20000-30000', undefined],
   ['#REF!', undefined],
-  ['3E+04', undefined],
+  ['3.000050E+04', '30000.5'],
+  ['1.20E+05', undefined],
 ])('%s is %s', (text, decimal) => {
   expect(read(text)).toBe(decimal);
 });

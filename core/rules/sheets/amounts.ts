@@ -25,8 +25,14 @@ function readWith(mark: DecimalMark, sign: string, digits: string): string | und
     : `${sign}${whole.replace(/\D/g, '') || '0'}${fraction ? `.${fraction}` : ''}`;
 }
 
+/** "1.20E+05" may be a rounded 120,400, so only an exponent whose digits reach the units is read. */
+function withoutExponent(text: string): string {
+  const [, fraction = '', exponent] = /^\d(?:\.(\d+))?E\+?(\d\d?)$/i.exec(text) ?? [];
+  return fraction.length >= Number(exponent) ? String(Number(text)) : text;
+}
+
 export function amountReadings(text: string): AmountReadings {
-  const plain = text.normalize('NFKC').replace(/’/g, "'").replace('−', '-');
+  const plain = withoutExponent(text).normalize('NFKC').replace(/’/g, "'").replace('−', '-');
   const parts = text.length <= LONGEST_AMOUNT ? WRITTEN.exec(plain) : null;
   if (!parts) {
     return { unit: '' };

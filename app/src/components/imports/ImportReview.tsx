@@ -29,6 +29,14 @@ interface Props {
   onFinish(report?: ImportReport): void;
 }
 
+/** Until every cell has been read, a preview would leave rows out. */
+function isFullyRead({ problemCount, questions }: ImportReport, answers: Answers): boolean {
+  return (
+    problemCount === 0 &&
+    questions.every(({ option }) => option === 'salaryFrom' || answers[option])
+  );
+}
+
 function obstacleIn(report: ImportReport, answers: Answers): string | null {
   if (report.problemCount > 0) {
     return `Put ${plural(report.problemCount, 'problem')} right first.`;
@@ -114,7 +122,7 @@ export default function ImportReview({ kind, file, onChangeFile, onFinish }: Pro
           ))}
           <RowProblems report={report} />
           <ColumnMatching report={report} answers={answers} onAnswer={answer} />
-          {report.problemCount === 0 && (
+          {isFullyRead(report, answers) && (
             <>
               {report.notes.map(note => (
                 <Callout key={note} text={note} />

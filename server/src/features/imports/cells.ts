@@ -107,7 +107,7 @@ export function numberReader(
   };
 }
 
-export function choiceReader({ choices = [], label }: Field): CellReader {
+export function choiceReader({ choices = [], label, respell = text => text }: Field): CellReader {
   const key = (text: string): string => wordsOf(text).join('');
   const offered = choices
     .slice(0, 8)
@@ -117,7 +117,7 @@ export function choiceReader({ choices = [], label }: Field): CellReader {
     ? `Use one of: ${offered}${choices.length > 8 ? '…' : '.'}`
     : `Add a ${label.toLowerCase()} first.`;
   return cell => {
-    const text = String(cell);
+    const text = respell(String(cell));
     const chosen =
       choices.find(choice => choice.label.toLowerCase() === text.toLowerCase()) ??
       choices.find(choice =>

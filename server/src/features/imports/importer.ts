@@ -16,6 +16,8 @@ export interface Field<Value = unknown> extends Pick<ImportField, 'label' | 'typ
   /** The form's rule for the value. */
   schema?: z.ZodType<Value>;
   choices?: readonly Choice<Value>[];
+  /** Rewrites a cell before it is looked for among the choices. */
+  respell?(text: string): string;
   /** Fields whose columns together can stand in for its own. */
   parts?: readonly string[];
   /** A preview shows only its last four characters. */

@@ -1,4 +1,5 @@
 import type { ImportOptions } from '@school-hr/core/contract/imports';
+import { plural } from '@school-hr/core/rules/format';
 import { columnFinder } from '@school-hr/core/rules/sheets/headings';
 import { invalid } from '../../errors';
 import type { Work } from '../../work/work';
@@ -12,7 +13,7 @@ export interface Layout {
   /** More than one column for a field means that the user has to choose. */
   columns: Map<string, number[]>;
   rows: SheetRow[];
-  totalRows: SheetRow[];
+  notes: string[];
 }
 
 function isTotal({ cells }: SheetRow): boolean {
@@ -86,11 +87,15 @@ export function findLayout(
   if (below.length === 0) {
     throw invalid('file', 'That file has no rows below its headings.');
   }
+  const totals = below.filter(isTotal).length;
   return {
     sheet: sheet.name,
     headings,
     columns: applyChoices(matched, fields, options),
     rows: below.filter(row => !isTotal(row)),
-    totalRows: below.filter(isTotal),
+    notes: [
+      sheet.note ?? [],
+      totals > 0 ? `Left out: ${plural(totals, 'row')} of totals.` : [],
+    ].flat(),
   };
 }

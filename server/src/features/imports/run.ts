@@ -82,9 +82,6 @@ export function runImport<Values extends object>(
     const fields = await importer.fields(work);
     const layout = findLayout(work, sheets, fields, options);
     const review = new Review(fields, options, layout, work.institution.currency.code);
-    if (layout.totalRows.length > 0) {
-      review.notes.add(`Left out: ${plural(layout.totalRows.length, 'row')} of totals.`);
-    }
     const save = await importer.plan(work, readRows(work, layout, review), review);
     const report: ImportReport = {
       ...review.counts,
@@ -92,7 +89,7 @@ export function runImport<Values extends object>(
       ...describeLayout(layout, fields),
       committed: options.commit,
       rows: review.rows.sort((a, b) => a.row - b.row),
-      notes: [...review.notes],
+      notes: [...layout.notes, ...review.notes],
       questions: [...review.questions.values()],
       sheets: sheets.map(({ name }) => name).sort(),
     };

@@ -61,7 +61,11 @@ function* occurrencesOf({ institution, today }: Work, event: ICAL.Event): Genera
 
 /** A sheet of events for each year, the nearest year first. */
 export function readCalendar(work: Work, text: string): Sheet[] {
-  const components = ICAL.Component.fromString(text).getAllSubcomponents('vevent');
+  const lines = text
+    .replace(/\n[ \t]/g, '')
+    .split('\n')
+    .map(line => line.trimEnd());
+  const components = ICAL.Component.fromString(lines.join('\n')).getAllSubcomponents('vevent');
   const uidOf = (component: ICAL.Component): unknown => component.getFirstPropertyValue('uid');
   const isMoved = (component: ICAL.Component): boolean => component.hasProperty('recurrence-id');
   const moved = groupBy(components.filter(isMoved), uidOf);

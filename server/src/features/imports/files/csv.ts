@@ -19,10 +19,17 @@ function asTyped(cell: string): string {
   return tidy(text);
 }
 
-export function readCsv(file: string): Sheet {
-  const text = file.replace(/\r\n?/g, '\n');
-  // Empty lines mislead the library's choice of a delimiter, but they count in the row numbers.
-  const { delimiter } = Papa.parse(text, { preview: 1, skipEmptyLines: 'greedy' }).meta;
+/** Of the first lines, the one with the most cells that start with a letter. */
+function headingLine(text: string): string {
+  const words = (line: string): number => line.split(/[,;\t|] ?"?\p{L}/u).length;
+  return text
+    .split('\n', ROWS_ABOVE_DATA)
+    .reduce((best, line) => (words(line) >= words(best) ? line : best));
+}
+
+export function readCsv(text: string): Sheet {
+  // A title above the table would mislead the library's choice of a delimiter.
+  const { delimiter } = Papa.parse(headingLine(text)).meta;
   const rows: SheetRow[] = [];
   let number = 0;
   Papa.parse<string[]>(text, {

@@ -36,6 +36,12 @@ test.each(
       '2,"₹1,20,000",Rao,Ana,12/25/1998, 008 ',
       'Total,"1,50,000.50",,,,',
     ],
+    'a title over semicolons, with commas in every row': [
+      'Staff list',
+      'Code;Name;Join date;Salary;Home;Room',
+      '007;José Müller;2021-06-03;30,000.50;Adyar, Chennai;1',
+      '008;Ana Rao;1998-12-25;120,000;Guindy, Chennai;2',
+    ],
     'a space after each comma': [
       'Code, Name, Join date, Salary',
       '007, "José Müller", 2021-06-03, 30000.50',
@@ -96,7 +102,7 @@ test.each([
 
 /** Sets the unpacked size in the archive's directory, which is quicker than packing that much. */
 function withLargePart() {
-  const archive = Buffer.from(zipSync({ 'a.xml': strToU8('<a/>') }));
+  const archive = Buffer.from(zipSync({ 'a.xml': strToU8('<a/>') }, { level: 0 }));
   archive.writeUInt32LE(101 * 2 ** 20, archive.indexOf('PK\x01\x02') + 24);
   return archive;
 }

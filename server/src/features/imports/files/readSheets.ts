@@ -14,7 +14,10 @@ async function readByContent(work: Work, bytes: Buffer): Promise<Sheet[]> {
     return (await import('./workbook')).readWorkbook(bytes);
   }
   const { decodeBuffer } = await import('encoding-sniffer');
-  const text = decodeBuffer(bytes, { defaultEncoding: isUtf8(bytes) ? 'utf-8' : 'windows-1252' });
+  const decoded = decodeBuffer(bytes, {
+    defaultEncoding: isUtf8(bytes) ? 'utf-8' : 'windows-1252',
+  });
+  const text = decoded.replace(/\r\n?/g, '\n');
   if (/^%PDF|^[^\n]*\0/.test(text)) {
     throw UNREADABLE;
   }

@@ -12,6 +12,8 @@ export interface SheetRow {
 export interface Sheet {
   name: string;
   rows: SheetRow[];
+  /** For the preview. */
+  note?: string;
 }
 
 /** How far down a sheet its headings may be. */

@@ -57,7 +57,9 @@ describe('year-to-date pay', () => {
     const values = { throughMonth: 'Jan-27' };
     expect(Object.keys((await commit('year-to-date', file)).fields)).toEqual(['Last month paid']);
     expect(await commit('year-to-date', file, { values })).toMatchObject({ added: 1 });
-    expect(await commit('year-to-date', file, { values })).toMatchObject({ unchanged: 1 });
+    expect(
+      await commit('year-to-date', file, { values: { throughMonth: '31/01/2027' } }),
+    ).toMatchObject({ unchanged: 1 });
     expect((await school.admin.get(`/people/${ana.id}/pay`)).opening).toMatchObject({
       throughMonth: '2027-01',
       net: '282000.00',

@@ -1,15 +1,10 @@
 import { amount } from '@school-hr/core/contract/fields';
 import { openingPayFields, type OpeningPayFields } from '@school-hr/core/contract/paySetup';
 import { isEmpty } from '@school-hr/core/rules/changes';
-import {
-  addMonths,
-  firstDayOf,
-  lastDayOf,
-  monthOf,
-  type IsoMonth,
-} from '@school-hr/core/rules/dates';
+import { addMonths, monthOf, type IsoMonth } from '@school-hr/core/rules/dates';
 import { formatMonth } from '@school-hr/core/rules/format';
 import { ZERO } from '@school-hr/core/rules/money';
+import { dateReadings } from '@school-hr/core/rules/sheets/dates';
 import { assertMayDecide } from '../../../access/admins';
 import { showAmount } from '../../../work/localise';
 import { openingPayOf, setOpeningPay } from '../../paySetup';
@@ -39,7 +34,7 @@ function monthChoice(month: IsoMonth): Choice<IsoMonth> {
   const [year = '', number = ''] = month.split('-');
   const short = label.slice(0, 3);
   const also = [month, short + year, short + year.slice(2), number + year, Number(number) + year];
-  return { value: month, label, also: [...also, firstDayOf(month), lastDayOf(month)] };
+  return { value: month, label, also };
 }
 
 export const yearToDateImporter: Importer<Who & OpeningPayFields> = {
@@ -51,6 +46,10 @@ export const yearToDateImporter: Importer<Who & OpeningPayFields> = {
       label: 'Last month paid',
       headings: ['Through month', 'Paid through', 'Paid up to', 'Up to', 'As of', 'Month'],
       type: 'choice',
+      respell(text) {
+        const { dmy, mdy = dmy } = dateReadings(text, today);
+        return mdy && mdy === (dmy ?? mdy) ? monthOf(mdy) : text;
+      },
       choices: Array.from({ length: 13 }, (_, back) =>
         monthChoice(addMonths(monthOf(today), -back)),
       ),
