@@ -1,4 +1,5 @@
 import { basename } from 'node:path';
+import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { htmlPage } from './html';
 import { pdfFile } from './pdf';
@@ -56,4 +57,17 @@ test.each([
 test('a word longer than the page wraps and flows on', async () => {
   const blocks = [{ kind: 'text', title: 'Comment', text: 'w'.repeat(5000) }];
   expect(await pagesOf({ ...documentOf('Review'), blocks })).toBe(2);
+});
+
+test('any text can be drawn, however its letters and marks are mixed', async () => {
+  const between = (min, max) => fc.integer({ min, max }).map(code => String.fromCodePoint(code));
+  const texts = [between(0x900, 0x97f), between(0xb82, 0xbd7), between(1, 0x36f), 'grapheme'].map(
+    unit => fc.string({ unit, minLength: 60, maxLength: 120 }),
+  );
+  await fc.assert(
+    fc.asyncProperty(fc.tuple(...texts), async words => {
+      expect(await pagesOf({ ...documentOf(words.join(' ')), blocks: [] })).toBeGreaterThan(0);
+    }),
+    { seed: 1, numRuns: 3, endOnFailure: true },
+  );
 });

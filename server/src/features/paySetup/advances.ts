@@ -6,6 +6,7 @@ import { monthOf } from '@school-hr/core/rules/dates';
 import { subtract, ZERO } from '@school-hr/core/rules/money';
 import type { Advance } from '@school-hr/core/rules/payroll/recoveries';
 import { assertMayDecide, type Subject } from '../../access/admins';
+import { loadMayDecide } from '../../access/mayDecide';
 import { scoped, usersInView, type ScopedWork } from '../../access/scope';
 import { fetchPage, mapPage } from '../../db/paging';
 import { sql, when } from '../../db/sql';
@@ -16,7 +17,7 @@ import { readAmount, showAmount } from '../../work/localise';
 import { EMPLOYEES, requireEmployee } from '../people';
 import { paySetupChanged } from './events';
 import { STILL_OWED } from './recoveries';
-import { loadMayDecide, requireDecidable } from './rights';
+import { requireDecidable } from './rights';
 
 type AdvanceRow = Advance &
   Subject &

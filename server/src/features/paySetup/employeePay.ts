@@ -2,13 +2,13 @@ import type { EmployeePay } from '@school-hr/core/contract/paySetup';
 import { BEGINNING, later } from '@school-hr/core/rules/dates';
 import { splitGross } from '@school-hr/core/rules/payroll/salary';
 import { inForce } from '@school-hr/core/rules/timeline';
+import { loadMayDecide } from '../../access/mayDecide';
 import type { ScopedWork } from '../../access/scope';
 import { showAmount } from '../../work/localise';
 import { requireEmployee, salariesOf } from '../people';
 import { readMaskedAccount } from './bank';
 import { openingPayOf } from './opening';
 import { loadPayPolicy } from './policy';
-import { loadMayDecide } from './rights';
 
 export async function readEmployeePay(work: ScopedWork, id: string): Promise<EmployeePay> {
   const employee = await requireEmployee(work, id);

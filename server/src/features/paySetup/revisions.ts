@@ -4,13 +4,14 @@ import { addDays, type IsoDate } from '@school-hr/core/rules/dates';
 import { sum, type Money } from '@school-hr/core/rules/money';
 import { raised } from '@school-hr/core/rules/rises';
 import { inForce } from '@school-hr/core/rules/timeline';
+import { loadMayDecide } from '../../access/mayDecide';
 import { usersInView, type ScopedWork } from '../../access/scope';
 import { sql, when } from '../../db/sql';
 import { notFound } from '../../errors';
 import { audit } from '../../work/audit';
 import { showAmount } from '../../work/localise';
 import { findEmployees, reviseSalaries, salariesOf, salaryChanged, type Employee } from '../people';
-import { loadMayDecide, requireDecidable } from './rights';
+import { requireDecidable } from './rights';
 
 type Rise = InputOf<typeof paySetupRoutes.reviseGroup>;
 

@@ -1,13 +1,8 @@
-import { assertMayDecide, loadDeciders, type Subject } from '../../access/admins';
+import { assertMayDecide } from '../../access/admins';
 import type { ScopedWork } from '../../access/scope';
 import { requireEmployee, type Employee } from '../people';
 
-/** Says whose pay this user may set. */
-export async function loadMayDecide(work: ScopedWork): Promise<(subject: Subject) => boolean> {
-  const decidersOf = await loadDeciders(work);
-  return subject => decidersOf(subject).includes(work.actor.userId);
-}
-
+/** An employee within reach whose `matter` this user may decide, held for the transaction. */
 export async function requireDecidable(
   work: ScopedWork,
   employeeId: string,

@@ -4,6 +4,7 @@ import type { InputOf } from '@school-hr/core/contract/route';
 import type { IsoMonth } from '@school-hr/core/rules/dates';
 import { convertAmounts, type Formula, type PayRule } from '@school-hr/core/rules/payroll/payRules';
 import type { Subject } from '../../access/admins';
+import { loadMayDecide } from '../../access/mayDecide';
 import { branchInView, usersInView, type ScopedWork } from '../../access/scope';
 import { fetchPage, mapPage } from '../../db/paging';
 import { sql, when, type Sql } from '../../db/sql';
@@ -11,7 +12,6 @@ import { notFound } from '../../errors';
 import { showAmount } from '../../work/localise';
 import type { Work } from '../../work/work';
 import { EMPLOYEES, requireEmployee } from '../people';
-import { loadMayDecide } from './rights';
 
 type RuleVersion = Pick<PayRule, 'firstMonth' | 'formula'>;
 
