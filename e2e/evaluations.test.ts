@@ -25,6 +25,7 @@ test('10. criteria weighted 60 and 40, scored 4 and 5, total 4.4', async ({ scho
   await press(page, 'Save');
   await expect(seen(page, 'The weights must sum to 100')).toBeVisible();
   await fill(page, { 'Weight 2': '40' });
+  await expect(seen(page, /must sum/)).toHaveCount(0);
   await press(page, 'Save');
 
   await press(page, /1 form for you to fill/);

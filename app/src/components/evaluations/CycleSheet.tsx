@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { cycleFields, type Cycle } from '@school-hr/core/contract/cycles';
 import { addMonths, firstDayOf, lastDayOf, monthOf } from '@school-hr/core/rules/dates';
@@ -22,6 +22,14 @@ import type { CycleForm } from './cycleForm';
 function WeightSum({ form }: { form: CycleForm }): ReactElement {
   const sum = weightOf(useWatch({ control: form.control, name: 'criteria' }));
   const isRight = sum === FULL_WEIGHT;
+  const { trigger } = form;
+  const { isSubmitted } = form.formState;
+  // Typing rechecks only that one weight, which would leave an old complaint about the sum.
+  useEffect(() => {
+    if (isSubmitted) {
+      trigger('criteria');
+    }
+  }, [sum, isSubmitted, trigger]);
   return (
     <Row aria-live="polite">
       <Text kind="label" tone={isRight ? 'quiet' : 'red'} grow>

@@ -49,7 +49,7 @@ export default function EvaluationHistoryScreen({
             trailing={
               <Standing
                 total={total}
-                badge={acknowledgedOn ? undefined : { label: 'To acknowledge', tone: 'amber' }}
+                badge={acknowledgedOn ? undefined : { label: 'Not acknowledged', tone: 'amber' }}
               />
             }
             onPress={() => go('Evaluation', { id })}

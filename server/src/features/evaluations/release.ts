@@ -1,6 +1,7 @@
 import type { cycleRoutes } from '@school-hr/core/contract/cycles';
 import type { InputOf, ReplyOf } from '@school-hr/core/contract/route';
-import { assertMayDecide, loadDeciders } from '../../access/admins';
+import { assertMayDecide } from '../../access/admins';
+import { loadMayDecide } from '../../access/mayDecide';
 import { branchInView, usersInView, type ScopedWork } from '../../access/scope';
 import { sql } from '../../db/sql';
 import { audit } from '../../work/audit';
@@ -15,7 +16,7 @@ async function checkOwnRelease(work: ScopedWork, userIds: readonly string[]): Pr
   if (!userIds.includes(actor.userId)) {
     return;
   }
-  const isSoleAdmin = (await loadDeciders(work))(actor).includes(actor.userId);
+  const isSoleAdmin = (await loadMayDecide(work))(actor);
   if (isSoleAdmin || userIds.length === 1) {
     await assertMayDecide(work, [actor], 'evaluation');
   }

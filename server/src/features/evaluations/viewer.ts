@@ -1,5 +1,6 @@
 import { STAFF_ROLES } from '@school-hr/core/contract/people';
-import { loadDeciders, type Subject } from '../../access/admins';
+import type { Subject } from '../../access/admins';
+import { loadMayDecide } from '../../access/mayDecide';
 import { isInScope, type ScopedWork } from '../../access/scope';
 import { sql, when, type Sql } from '../../db/sql';
 
@@ -25,9 +26,9 @@ export function managed(work: ScopedWork): Sql {
 
 export async function loadViewer(work: ScopedWork): Promise<Viewer> {
   const { userId, branchId } = work.actor;
-  const decidersOf = isManager(work) ? await loadDeciders(work) : undefined;
+  const mayDecide = isManager(work) ? await loadMayDecide(work) : undefined;
   const roles: string[] = STAFF_ROLES.filter(role =>
-    decidersOf?.({ userId: 'a colleague', role, branchId }).includes(userId),
+    mayDecide?.({ userId: 'a colleague', role, branchId }),
   );
   const oversees = (subject: Subject): boolean =>
     subject.userId !== userId && isInScope(work, subject);
