@@ -11,7 +11,8 @@ const NOBODY = 65534;
 export interface ThrowawayPostgres {
   url: string;
   start(): void;
-  stop(): void;
+  /** `immediate` is a crash: the next start has to replay the log. */
+  stop(mode?: 'fast' | 'immediate'): void;
   remove(): void;
 }
 
@@ -40,7 +41,7 @@ export async function startPostgres(): Promise<ThrowawayPostgres> {
   };
   const port = await freePort();
   const start = (): void => control('start', '-l', 'log', '-o', `-h 127.0.0.1 -p ${port} -k ""`);
-  const stop = (): void => control('stop', '-m', 'fast');
+  const stop: ThrowawayPostgres['stop'] = (mode = 'fast') => control('stop', '-m', mode);
 
   control('init', '-o', '-U postgres -A trust -E UTF8 --locale=C.UTF-8 --no-sync');
   start();

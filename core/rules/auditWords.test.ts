@@ -2,14 +2,17 @@ import { expect, test } from 'vitest';
 import { describeChanges, inWords } from './auditWords';
 
 const [KNOWN, GONE] = [1, 2].map(digit => `00000000-0000-0000-0000-00000000000${digit}`);
-const glossary = { currency: 'INR', nameOf: id => (id === KNOWN ? 'North' : undefined) };
+const glossary = {
+  currency: { code: 'INR', digits: 2 },
+  nameOf: id => (id === KNOWN ? 'North' : undefined),
+};
 
 test('an action reads as words', () => {
   expect(inWords('pay_rule.added')).toBe('Pay rule added');
 });
 
 test.each([
-  [{ grossMonthly: '120000.00' }, 'Monthly salary', '₹1,20,000.00'],
+  [{ grossMonthly: '120000' }, 'Monthly salary', '₹1,20,000.00'],
   [{ code: '120000' }, 'Code', '120000'],
   [{ joinDate: '2027-02-09' }, 'Join date', '9 Feb 2027'],
   [{ firstMonth: '2027-02' }, 'First month', 'February 2027'],

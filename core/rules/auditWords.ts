@@ -2,9 +2,10 @@ import { ROLE_NAMES, type Role } from '../contract/actions';
 import type { TrailEntry } from '../contract/auditTrail';
 import { FOREVER } from './dates';
 import { formatDate, formatMoney, formatMonth, MONTH_NAMES, WEEKDAY_NAMES } from './format';
+import { parseMoney, toDecimal, type Currency } from './money';
 
 export interface Glossary {
-  currency: string;
+  currency: Currency;
   nameOf(id: string): string | undefined;
 }
 
@@ -16,6 +17,7 @@ const WORDS = new Map(
     activeUntil: 'Can sign in until',
     'attendance.checked_in': 'Checked in',
     'attendance.checked_out': 'Checked out',
+    branchName: 'Branch',
     check_in: 'Check-in',
     checkInRequired: 'Must check in',
     checkInTime: 'Check-in',
@@ -42,6 +44,7 @@ const NOTHING = 'None';
 /** "Branch" from `branchId`, "Pay rule added" from `pay_rule.added`. */
 export function inWords(name: string): string {
   const words = name
+    .replace(/^cycle(?![A-Z])/, 'evaluation cycle')
     .replace(/Id(s?)$/, '$1')
     .replace(/[._]|(?=[A-Z])/g, ' ')
     .toLowerCase();
@@ -53,7 +56,9 @@ function showText(field: string, text: string, glossary: Glossary): string {
     return text.length === 7 ? formatMonth(text) : formatDate(text);
   }
   if (MONEY_FIELD.test(field) && /^-?\d+(\.\d+)?$/.test(text)) {
-    return formatMoney(text, glossary.currency);
+    const { currency } = glossary;
+    const amount = parseMoney(text, currency);
+    return formatMoney(amount === null ? text : toDecimal(amount, currency), currency.code);
   }
   if (field === 'role') {
     return ROLE_NAMES[text as Role];

@@ -5,6 +5,7 @@ import { tmpdir } from 'node:os';
 import { join, resolve } from 'node:path';
 import { promisify } from 'node:util';
 import { onTestFinished, vi } from 'vitest';
+import { startPostgres } from '../../scripts/postgres';
 import { startProcess, type ServerProcess } from '../../scripts/serverProcess';
 import { apiClient } from './client';
 import { CAMPUS, readingAt, uniqueEmail } from './school';
@@ -16,6 +17,13 @@ export function scratchFolder() {
   const folder = mkdtempSync(join(tmpdir(), 'school-hr-test-'));
   onTestFinished(() => rmSync(folder, { recursive: true }));
   return folder;
+}
+
+/** A PostgreSQL that lasts until the test ends. */
+export async function scratchPostgres() {
+  const postgres = await startPostgres();
+  onTestFinished(postgres.remove);
+  return postgres;
 }
 
 /** Uses a running server as people do, reading the sign-in codes that it prints. */

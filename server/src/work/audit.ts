@@ -30,7 +30,8 @@ function insertEntries(work: Work, entries: readonly AuditEntry[]): Sql {
     insert into audit_log
       (institution_id, at, actor_id, by_sole_admin, action, record_id, subject_id, before, after)
     select ${work.institution.id}::uuid, ${work.now}::timestamptz, ${work.actor?.userId}::uuid,
-      ${work.pending.bySoleAdmin}::boolean, given.*
+      ${work.pending.bySoleAdmin}::boolean and ("subjectId" = ${work.actor?.userId}::uuid) is not false,
+      given.*
     from ${rowsOf(entries, { action: 'text', recordId: 'uuid', subjectId: 'uuid', before: 'jsonb', after: 'jsonb' })}`;
 }
 

@@ -68,7 +68,7 @@ test('it outlives a deleted employee, and is closed to Branch Admins and other i
   });
 });
 
-test('no entry of the made-up school shows an id or a name from the code', async () => {
+test('no entry of the made-up school shows an id, a name from the code or a false alarm', async () => {
   await makeUpSchool(server.runtime, { employees: 40, months: 2, seed: 1 });
   const admin = server.clientFor(CAST.admin.email);
   for (const kind of (await admin.get('/audit/kinds')).kinds) {
@@ -76,4 +76,7 @@ test('no entry of the made-up school shows an id or a name from the code', async
     const shown = JSON.stringify(items.map(({ title, about, changes }) => [title, about, changes]));
     expect(shown.match(ID_PATTERN) ?? shown.match(/\w+_\w+|Since deleted/), shown).toBeNull();
   }
+  // The Admin entered herself and everyone else in one step.
+  const { items: entered } = await admin.get('/audit?kind=employee');
+  expect(entered.filter(entry => entry.bySoleAdmin)).toMatchObject([{ about: CAST.admin.name }]);
 }, 240_000);

@@ -61,7 +61,7 @@ export async function listEntries(
   };
   const page = await fetchPage<Row>(work.db, query, paging);
   const names = await namesOf(work, [...new Set(JSON.stringify(page.items).match(ID_PATTERN))]);
-  const glossary: Glossary = { currency: currency.code, nameOf: key => names.get(key) };
+  const glossary: Glossary = { currency, nameOf: key => names.get(key) };
   return mapPage(page, row => present(row, timezone, glossary));
 }
 
