@@ -8,8 +8,9 @@ export async function handOverFile(file: Blob, fileName: string): Promise<void> 
     reader.readAsDataURL(file);
   });
   await Share.open({
-    url,
-    filename: fileName,
+    // With `url` and `filename`, Android would add the extension a second time.
+    urls: [url],
+    filenames: [fileName],
     type: file.type,
     useInternalStorage: true,
     failOnCancel: false,
