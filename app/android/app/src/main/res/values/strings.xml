@@ -1,3 +1,3 @@
 <resources>
-    <string name="app_name">SchoolHR</string>
+    <string name="app_name">School HR</string>
 </resources>
