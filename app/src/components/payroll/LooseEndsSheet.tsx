@@ -15,7 +15,7 @@ import Text from '../common/Text';
 
 const WORDING = {
   missedMonths: {
-    title: 'Months without a payslip',
+    title: 'Missed months',
     about:
       'These people were employed in a month that was finalized without them. Skip it if they were paid some other way.',
   },

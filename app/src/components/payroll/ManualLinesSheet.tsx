@@ -8,9 +8,10 @@ import {
 import { parseMoney, toDecimal, type Currency } from '@school-hr/core/rules/money';
 import { manualLine, netOf } from '@school-hr/core/rules/payroll/lines';
 import { editPayslip } from '../../services/payroll';
-import { useMoney, useProfile } from '../../store/profile';
+import { useMoney } from '../../store/profile';
 import Columns from '../common/Columns';
 import Fact from '../common/Fact';
+import Section from '../common/Section';
 import Text from '../common/Text';
 import AmountField from '../form/AmountField';
 import ChoiceField from '../form/ChoiceField';
@@ -19,6 +20,7 @@ import NumberField from '../form/NumberField';
 import RowsField from '../form/RowsField';
 import TextField from '../form/TextField';
 import { useSavingForm } from '../form/useSavingForm';
+import { useCurrency } from '../paySetup/useCurrency';
 
 const KINDS = [
   { value: 'allowance', label: 'Allowance', icon: 'add' },
@@ -50,7 +52,7 @@ interface Props {
 
 export default function ManualLinesSheet({ payslip, onSaved, onClose }: Props): ReactElement {
   const money = useMoney();
-  const { currency: code, currencyDigits: digits } = useProfile().institution;
+  const currency = useCurrency();
   const existing = payslip.manualLines.map(line => ({ ...blank(), ...line }));
   const form = useSavingForm({
     schema: manualLinesForm,
@@ -61,15 +63,13 @@ export default function ManualLinesSheet({ payslip, onSaved, onClose }: Props): 
     },
   });
   const typed = form.watch('manualLines');
-  const summary = (
-    <Fact label="These lines come to" value={money(effectOf(typed, { code, digits }))} />
-  );
+  const summary = <Fact label="These lines come to" value={money(effectOf(typed, currency))} />;
   return (
     <FormSheet title="Edit lines" form={form} summary={summary} onClose={onClose}>
       <Text tone="quiet">{`Allowances and deductions for ${payslip.name}, in this month only.`}</Text>
       <RowsField form={form} name="manualLines" thing="line" most={MOST_MANUAL_LINES} blank={blank}>
         {index => (
-          <>
+          <Section title={`Line ${index + 1}`}>
             <TextField
               form={form}
               name={`manualLines.${index}.label`}
@@ -96,7 +96,7 @@ export default function ManualLinesSheet({ payslip, onSaved, onClose }: Props): 
                 placeholder="1"
               />
             </Columns>
-          </>
+          </Section>
         )}
       </RowsField>
     </FormSheet>

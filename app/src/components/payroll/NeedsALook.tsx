@@ -76,14 +76,14 @@ export default function NeedsALook({
       icon: 'refresh',
       tone: 'amber',
       title: 'The draft may be out of date',
-      hint: 'Leave, attendance or pay has changed since. Recalculate to take that in.',
+      hint: 'Recalculate to take in recent changes.',
     },
     {
       applies: missed,
       icon: 'calendar-outline',
       tone: 'blue',
       title: `${plural(missed, 'person', 'people')} missed an earlier run`,
-      hint: 'Those months are paid only if you say so.',
+      hint: 'Pay those months, or skip them.',
       onPress: () => setSheet('missedMonths'),
     },
     {

@@ -20,7 +20,7 @@ export default function RunSummary({ run }: { run: PayrollRun }): ReactElement {
             <TotalFacts totals={run.totals} />
             {Number(employerContributions) !== 0 && (
               <Text kind="caption" tone="quiet">
-                {`The employer pays ${money(employerContributions)} in contributions on top.`}
+                {`Employer contributions add ${money(employerContributions)}.`}
               </Text>
             )}
           </Card>

@@ -1,4 +1,5 @@
 import { useState, type ReactElement } from 'react';
+import { useWindowDimensions } from 'react-native';
 import type { PayrollRun } from '@school-hr/core/contract/payroll';
 import type { Concern, RunPayslip } from '@school-hr/core/contract/payrollRuns';
 import { formatMonth } from '@school-hr/core/rules/format';
@@ -24,12 +25,17 @@ interface Params {
   concern?: Concern;
 }
 
+// Five columns of money need more room beside the sidebar than other tables do.
+const TABLE_FROM = 1200;
+
 function RunPayslips({ run, q, concern }: Omit<Params, 'id'> & { run: PayrollRun }): ReactElement {
   const setParams = useSetParams<Params>();
   const [opened, setOpened] = useState<RunPayslip>();
   const filter = (chosen?: Concern): void => setParams({ concern: chosen });
-  // On a phone a search moves to the top, where the keyboard leaves room for what it finds.
-  const showsOverview = useIsWide() || !q;
+  const table = { columns: PAYSLIP_COLUMNS, selectedId: opened?.id, onPress: setOpened };
+  const fitsTable = useWindowDimensions().width >= TABLE_FROM;
+  // On a phone the overview would push what was asked for below the fold, or under the keyboard.
+  const showsOverview = useIsWide() || !(q || concern === 'flagged');
   const header = (
     <>
       {showsOverview && <RunSummary run={run} />}
@@ -58,7 +64,7 @@ function RunPayslips({ run, q, concern }: Omit<Params, 'id'> & { run: PayrollRun
             ? 'Try another name, or choose Everyone.'
             : 'Nobody is to be paid for this month. Add staff in People, then recalculate.',
         }}
-        table={{ columns: PAYSLIP_COLUMNS, selectedId: opened?.id, onPress: setOpened }}
+        table={fitsTable ? table : undefined}
         renderRow={payslip => (
           <RunPayslipCard payslip={payslip} onPress={() => setOpened(payslip)} />
         )}

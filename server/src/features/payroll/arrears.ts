@@ -1,4 +1,4 @@
-import type { IsoMonth } from '@school-hr/core/rules/dates';
+import { lastDayOf, type IsoMonth } from '@school-hr/core/rules/dates';
 import { groupBy } from '@school-hr/core/rules/grouping';
 import { arrearsFor } from '@school-hr/core/rules/payroll/arrears';
 import { calculatePay } from '@school-hr/core/rules/payroll/calculate';
@@ -8,6 +8,7 @@ import type { Work } from '../../work/work';
 import { mapInBatches } from './batches';
 import { loadMonthInputs, type MonthBasis } from './monthInputs';
 import { endOf, type Payee } from './staff';
+import { ofFinalPayslip } from './storedPayslips';
 
 /** A finalized month that is not yet square for one person. */
 export interface UnsettledMonth {
@@ -34,14 +35,14 @@ async function revisit(
   const { month } = run;
   const marked = await work.db.all<Marked>(sql`
     select e.id as employee_id, post.branch_id, e.join_date, e.exit_date,
-      (select lines from payslips where employee_id = e.id and month = ${month}) as original,
+      ${ofFinalPayslip('lines', sql`e.id`, month)} as original,
       (select json_agg(line order by id) from settled_arrears
         where employee_id = e.id and for_month = ${month}) as settled,
       (select pay from missed_month_decisions
         where employee_id = e.id and month = ${month}) as pay_if_missed
     from employees e join postings post on post.employee_id = e.id
     where e.id in (select unnest(${employeeIds}::uuid[]))
-      and ${endOf(sql`${month}`)} between post.starts_on and post.ends_on`);
+      and ${lastDayOf(month)} between post.starts_on and post.ends_on`);
   const inputs = await loadMonthInputs(work, run, marked);
 
   const unsettled: UnsettledMonth[] = [];
@@ -77,9 +78,8 @@ export async function unsettledMonthsOf(
     from unsettled_months m
       join postings post on post.employee_id = m.employee_id
         and ${endOf(sql`m.month`)} between post.starts_on and post.ends_on
-      left join payslips p on p.employee_id = m.employee_id and p.month = m.month
-      join payroll_run_branches b
-        on b.month = m.month and b.branch_id = coalesce(p.branch_id, post.branch_id)
+      join payroll_run_branches b on b.month = m.month and b.branch_id =
+        coalesce(${ofFinalPayslip('branch_id', sql`m.employee_id`, sql`m.month`)}, post.branch_id)
       join payroll_runs r on r.id = b.run_id and r.state <> 'draft'
     where m.institution_id = ${work.institution.id} and m.month < ${month}
       and m.employee_id in (select unnest(${employeeIds}::uuid[]))

@@ -1,4 +1,5 @@
 import { setImmediate } from 'node:timers/promises';
+import type { Queryable, Sql } from '../../db/sql';
 
 const BATCH_SIZE = 200;
 
@@ -13,13 +14,18 @@ export async function* mapInBatches<Item, Result>(
   }
 }
 
-/** Makes each batch while the database is still writing the one before. */
+/** Calculates and serialises each batch while the database is still writing the one before. */
 export async function writeBatches<Batch>(
+  db: Queryable,
   batches: AsyncGenerator<Batch, void>,
-  write: (batch: Batch) => Promise<unknown>,
+  statementFor: (batch: Batch) => Sql,
 ): Promise<void> {
-  let batch = await batches.next();
-  while (!batch.done) {
-    [, batch] = await Promise.all([write(batch.value), batches.next()]);
+  async function prepareNext(): Promise<Sql | null> {
+    const batch = await batches.next();
+    return batch.done ? null : statementFor(batch.value);
+  }
+  let statement = await prepareNext();
+  while (statement) {
+    [, statement] = await Promise.all([db.run(statement), prepareNext()]);
   }
 }

@@ -47,6 +47,17 @@ test('someone whose old branch has finalized their month is not paid for it agai
   expect((await school.draft('2027-03')).totals.net).toBe('60000.00');
 });
 
+test('a transfer into a finalized branch is a missed month, which is never paid twice', async () => {
+  const old = await school.draft('2027-02', main.id);
+  await school.close('2027-02', north.id);
+  await transferMeera();
+  const march = await school.step(await school.draft('2027-03'), 'missed-months', { pay: true });
+  expect((await school.step(march, 'finalize')).totals.net).toBe('90000.00');
+
+  await admin.patch(`/people/${meera.id}`, { branchId: main.id, from: '2027-02-15' });
+  expect(await namesIn(await school.step(old, 'recalculate'))).toEqual([]);
+});
+
 test('a rule reaches everyone, a branch or a person', async () => {
   const fixed = amount => ({ type: 'fixed', amount });
   await school.addRule(fixed('1'), { name: 'All' });

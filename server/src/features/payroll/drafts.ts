@@ -12,7 +12,7 @@ import { holdRuns } from './locks';
 import { auditRun, branchIdsOf, holdDraft, requireRun, type Run } from './runs';
 import { answersFor, findPayees } from './staff';
 import { retally } from './tallies';
-import { writePayslips } from './writePayslips';
+import { upsertPayslips } from './writePayslips';
 
 /** Gives a run its branch, or every branch, where the month has no run yet. Answers how many. */
 function claimBranches(
@@ -40,9 +40,9 @@ export async function calculateDraft(work: ScopedWork, id: string): Promise<Run>
   const { calculate } = await loadCalculator(work, { month, policy, runId: id }, payees);
 
   const paid: string[] = [];
-  await writeBatches(mapInBatches(payees, calculate), payslips => {
+  await writeBatches(work.db, mapInBatches(payees, calculate), payslips => {
     paid.push(...payslips.map(({ payee }) => payee.employeeId));
-    return writePayslips(work, run, payslips);
+    return upsertPayslips(work, run, payslips);
   });
   await work.db.run(sql`
     delete from payslips where month = ${month} and employee_id = any(array(

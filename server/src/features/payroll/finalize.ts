@@ -1,18 +1,17 @@
-import { formatMonth, plural } from '@school-hr/core/rules/format';
-import type { PayPolicy } from '@school-hr/core/rules/payroll/calculate';
-import { netOf, type PayLine } from '@school-hr/core/rules/payroll/lines';
-import { listed } from '@school-hr/core/rules/payroll/wording';
-import { groupBy } from '@school-hr/core/rules/grouping';
 import { OPEN_ITEM_NAMES } from '@school-hr/core/contract/payrollRuns';
+import { formatMonth, plural } from '@school-hr/core/rules/format';
+import { groupBy } from '@school-hr/core/rules/grouping';
+import type { PayPolicy } from '@school-hr/core/rules/payroll/calculate';
+import { listed } from '@school-hr/core/rules/payroll/wording';
 import type { ScopedWork } from '../../access/scope';
-import { rowsOf, sql } from '../../db/sql';
-import { Refusal, conflict } from '../../errors';
+import { sql } from '../../db/sql';
+import { conflict, Refusal } from '../../errors';
 import { notify } from '../../work/notifications';
 import { holdCalendar } from '../calendar';
-import { loadPayPolicy, recordRecoveries } from '../paySetup';
-import { recordSettled } from './arrears';
+import { loadPayPolicy } from '../paySetup';
 import { mapInBatches } from './batches';
-import { loadCalculator, type Calculator } from './calculator';
+import { loadCalculator } from './calculator';
+import { carryForward, isCarried, type Outcome } from './carryForward';
 import { clearOutdated } from './drafts';
 import { freezeInputs } from './locks';
 import { openItemsOf } from './openItems';
@@ -27,13 +26,6 @@ const OUTDATED = new Refusal(
   'Pay has changed since this draft was calculated. Recalculate it, check it, then finalize.',
 );
 
-interface Verified {
-  employeeIds: string[];
-  /** Each person's lines that later months have to know of. */
-  carried: Map<string, PayLine[]>;
-  calculator: Calculator;
-}
-
 async function assertNothingOpen(work: ScopedWork, run: Run): Promise<void> {
   const undecided = (await openItemsOf(work, run)).filter(item => !item.paidForNow);
   if (undecided.length > 0) {
@@ -46,74 +38,30 @@ async function assertNothingOpen(work: ScopedWork, run: Run): Promise<void> {
 }
 
 /** Calculates the run again, and refuses unless that gives exactly the payslips that it shows. */
-async function verify(work: ScopedWork, run: Run, policy: PayPolicy): Promise<Verified> {
+async function verify(work: ScopedWork, run: Run, policy: PayPolicy): Promise<Outcome> {
   const { id, month } = run;
   const payees = await findPayees(work, month, answersFor(month, branchIdsOf(run)));
-  const calculator = await loadCalculator(work, { month, policy, runId: id }, payees);
+  const { calculate, unsettled, excused } = await loadCalculator(
+    work,
+    { month, policy, runId: id },
+    payees,
+  );
   const drafted = await work.db.all<{ key: string }>(sql`
     select concat(employee_id, branch_id, digest) as key from payslips where run_id = ${id}`);
   const unmatched = new Set(drafted.map(({ key }) => key));
-  const carried = new Map<string, PayLine[]>();
-  for await (const payslips of mapInBatches(payees, calculator.calculate)) {
+  const carried: Outcome['carried'] = new Map();
+  for await (const payslips of mapInBatches(payees, calculate)) {
     for (const { payee, pay } of payslips) {
       if (!unmatched.delete(payee.employeeId + payee.branchId + digestOf(pay))) {
         throw OUTDATED;
       }
-      carried.set(
-        payee.employeeId,
-        pay.lines.filter(line => ['arrears', 'advance', 'yearly'].includes(line.source)),
-      );
+      carried.set(payee.employeeId, pay.lines.filter(isCarried));
     }
   }
   if (unmatched.size > 0) {
     throw OUTDATED;
   }
-  return {
-    employeeIds: idsOf(payees),
-    carried,
-    calculator,
-  };
-}
-
-/** Records what the run recovers and settles, and keeps a mark on each month that is still not square. */
-async function carryForward(work: ScopedWork, { month }: Run, verified: Verified): Promise<void> {
-  const { db, institution } = work;
-  const { employeeIds, carried, calculator } = verified;
-  const linesFrom = (source: PayLine['source']): { employeeId: string; line: PayLine }[] =>
-    [...carried].flatMap(([employeeId, lines]) =>
-      lines.filter(line => line.source === source).map(line => ({ employeeId, line })),
-    );
-
-  await recordSettled(work, linesFrom('arrears'));
-  await recordRecoveries(
-    work,
-    linesFrom('advance').map(({ line }) => ({ advanceId: line.refId ?? '', amount: line.amount })),
-  );
-  const instalments = linesFrom('yearly').map(({ employeeId, line: { refId, amount } }) => ({
-    employeeId,
-    refId,
-    amount,
-  }));
-  await db.run(sql`
-    insert into yearly_instalments (institution_id, month, employee_id, rule_id, amount)
-    select ${institution.id}, ${month}, given.*
-    from ${rowsOf(instalments, { employeeId: 'uuid', refId: 'uuid', amount: 'bigint' })}`);
-
-  const remaining = [...calculator.unsettled.values()].flat().flatMap(owed => {
-    const settled = carried.get(owed.employeeId)?.filter(line => line.forMonth === owed.month);
-    const isSquare =
-      settled?.length === owed.lines.length &&
-      netOf(settled) === netOf(owed.lines) &&
-      !owed.isProvisional;
-    return isSquare ? [] : { employeeId: owed.employeeId, month: owed.month };
-  });
-  calculator.excused.forEach(employeeId => remaining.push({ employeeId, month }));
-  await db.run(sql`
-    delete from unsettled_months
-    where month <= ${month} and employee_id in (select unnest(${employeeIds}::uuid[]))`);
-  await db.run(sql`
-    insert into unsettled_months (institution_id, employee_id, month)
-    select ${institution.id}, given.* from ${rowsOf(remaining, { employeeId: 'uuid', month: 'text' })}`);
+  return { month, employeeIds: idsOf(payees), carried, unsettled, excused };
 }
 
 export async function finalizeRun(work: ScopedWork, id: string): Promise<void> {
@@ -122,14 +70,14 @@ export async function finalizeRun(work: ScopedWork, id: string): Promise<void> {
   await freezeInputs(work);
   await assertNothingOpen(work, run);
   const policy = await loadPayPolicy(work);
-  const verified = await verify(work, run, policy);
+  const outcome = await verify(work, run, policy);
   const { flagged } = addTallies(run.branches);
   if (flagged > 0) {
     const message = `${plural(flagged, 'payslip has', 'payslips have')} a negative net. Change the lines first.`;
     throw new Refusal(409, 'negative_net', message);
   }
 
-  await carryForward(work, run, verified);
+  await carryForward(work, outcome);
   await refreshNames(work, run);
   await clearOutdated(work, run);
   await work.db.run(sql`

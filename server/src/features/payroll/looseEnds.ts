@@ -8,6 +8,7 @@ import { findEmployees, type Employee } from '../people';
 import { arrearsDue, unsettledMonthsOf, type UnsettledMonth } from './arrears';
 import { branchIdsOf, requireRun, type Run } from './runs';
 import { employedIn, findPayees, idsOf, movementOf } from './staff';
+import { ofFinalPayslip } from './storedPayslips';
 
 /** Earlier months of one person that no run settles by itself. */
 export interface LooseEnd {
@@ -25,7 +26,7 @@ export async function findLooseEnds(
     sql`post.branch_id = any(${branchIdsOf(run)}) and exists (
       select from unsettled_months m
       where m.employee_id = e.id and m.month < ${run.month} and (not ${employedIn(run.month)}
-        or not exists (select from payslips where employee_id = m.employee_id and month = m.month)))`,
+        or ${ofFinalPayslip('id', sql`e.id`, sql`m.month`)} is null))`,
   );
   const unsettled = await unsettledMonthsOf(work, idsOf(candidates), run.month);
   const employees = await findEmployees(

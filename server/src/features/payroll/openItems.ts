@@ -5,7 +5,7 @@ import { sql } from '../../db/sql';
 import type { Work } from '../../work/work';
 import { openAttendanceItems } from '../attendance';
 import { PENDING_LEAVE } from '../leave';
-import { inRun, type Run } from './runs';
+import { namesPaidBy, type Run } from './runs';
 import { idsOf } from './staff';
 
 type Matter = Pick<OpenItem, 'id' | 'kind' | 'employeeId' | 'start' | 'end'>;
@@ -42,11 +42,7 @@ export async function stillPaidForNow(
 export async function openItemsOf(work: ScopedWork, run: Run): Promise<OpenItem[]> {
   const matters = await openMatters(work, run.month);
   const paidForNow = await idsPaidForNow(work, run.id);
-  const paid = await work.db.all<{ employeeId: string; name: string }>(sql`
-    select employee_id, name from payslips p
-    where ${inRun(work, run)} and month = ${run.month}
-      and employee_id in (select unnest(${[...new Set(idsOf(matters))]}::uuid[]))`);
-  const names = new Map(paid.map(({ employeeId, name }) => [employeeId, name]));
+  const names = await namesPaidBy(work, run, idsOf(matters));
   return matters.flatMap(matter => {
     const name = names.get(matter.employeeId);
     return name ? { ...matter, name, people: 1, paidForNow: paidForNow.has(matter.id) } : [];

@@ -11,11 +11,11 @@ import type { ScopedWork } from '../../access/scope';
 import { sql, type Sql } from '../../db/sql';
 import { bankChangedSince } from '../paySetup';
 import { openItemsOf } from './openItems';
-import { branchIdsOf, inRun, requireRun, type Run } from './runs';
+import { branchIdsOf, namesPaidBy, requireRun, type Run } from './runs';
 import { addTallies, HAS_CONCERN } from './tallies';
 
-/** When the run's branches were last paid; for a first run, the start of its month. */
-async function lastPaidAt(work: ScopedWork, run: Run): Promise<string> {
+/** Whose bank details changed since the run's branches were last paid, or else since its month began. */
+async function withNewBankDetails(work: ScopedWork, run: Run): Promise<string[]> {
   const { at } = await work.db.one<{ at: string | null }>(sql`
     select min(at) as at from (
       select max(r.finalized_at) as at
@@ -23,16 +23,17 @@ async function lastPaidAt(work: ScopedWork, run: Run): Promise<string> {
       where b.branch_id = any(${branchIdsOf(run)}) and b.month < ${run.month}
       group by b.branch_id) as by_branch`);
   const monthStart = { date: firstDayOf(run.month), time: '00:00' };
-  return at ?? instantOf(monthStart, work.institution.timezone).toISOString();
+  return bankChangedSince(
+    work,
+    at ?? instantOf(monthStart, work.institution.timezone).toISOString(),
+  );
 }
 
 /** A condition on a run's `payslips p`. */
 export async function hasConcern(work: ScopedWork, run: Run, concern: Concern): Promise<Sql> {
-  if (concern !== 'bank') {
-    return HAS_CONCERN[concern];
-  }
-  const employeeIds = await bankChangedSince(work, await lastPaidAt(work, run));
-  return sql`p.month = ${run.month} and p.employee_id in (select unnest(${employeeIds}::uuid[]))`;
+  return concern === 'bank'
+    ? sql`p.employee_id = any(${await withNewBankDetails(work, run)})`
+    : HAS_CONCERN[concern];
 }
 
 /** The undecided first, with each date's held absences as one, since they are decided in one step. */
@@ -50,11 +51,10 @@ export async function reviewRun(work: ScopedWork, id: string): Promise<RunReview
   const run = await requireRun(work, id);
   const open = run.state === 'draft' ? await openItemsOf(work, run) : [];
   const paidForNow = open.filter(item => item.paidForNow).length;
-  const { bank, outdated } = await work.db.one<{ bank: number; outdated: boolean }>(sql`
-    select count(*) as bank, exists (select from outdated_drafts where run_id = ${id}) as outdated
-    from payslips p where ${inRun(work, run)} and ${await hasConcern(work, run, 'bank')}`);
+  const { size: bank } = await namesPaidBy(work, run, await withNewBankDetails(work, run));
+  const outdated = await work.db.first(sql`select 1 from outdated_drafts where run_id = ${id}`);
   return {
-    outdated,
+    outdated: Boolean(outdated),
     undecided: open.length - paidForNow,
     paidForNow,
     openItems: forListing(open),

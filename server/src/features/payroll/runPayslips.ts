@@ -4,7 +4,8 @@ import type { InputOf } from '@school-hr/core/contract/route';
 import { subtract } from '@school-hr/core/rules/money';
 import { reasonsForChange } from '@school-hr/core/rules/payroll/comparison';
 import { netOf, type ManualEntry, type PayLine } from '@school-hr/core/rules/payroll/lines';
-import { assertMayDecide, loadDeciders, type Subject } from '../../access/admins';
+import { assertMayDecide, type Subject } from '../../access/admins';
+import { loadMayDecide } from '../../access/mayDecide';
 import { scoped, type ScopedWork } from '../../access/scope';
 import { fetchPage, mapPage } from '../../db/paging';
 import { andMatches } from '../../db/search';
@@ -21,7 +22,7 @@ import { inRun, requireRun, RUN_IS_FINAL } from './runs';
 import { answersFor, findPayees } from './staff';
 import { PAYSLIP_COLUMNS, PAYSLIPS, presentPayslip, type PayslipRow } from './storedPayslips';
 import { retally } from './tallies';
-import { writePayslips } from './writePayslips';
+import { upsertPayslips } from './writePayslips';
 
 interface Row extends PayslipRow, Pick<RunPayslip, 'movement'> {
   owner: Subject;
@@ -44,7 +45,7 @@ function presentManual(work: ScopedWork, entries: readonly ManualEntry[] | null)
 }
 
 async function loadPresenter(work: ScopedWork): Promise<(row: Row) => RunPayslip> {
-  const decidersOf = await loadDeciders(work);
+  const mayDecide = await loadMayDecide(work);
   return row => ({
     ...presentPayslip(work, row),
     movement: row.movement,
@@ -56,7 +57,7 @@ async function loadPresenter(work: ScopedWork): Promise<(row: Row) => RunPayslip
         effect: showAmount(work, effect),
       })),
     },
-    canEdit: row.state === 'draft' && decidersOf(row.owner).includes(work.actor.userId),
+    canEdit: row.state === 'draft' && mayDecide(row.owner),
   });
 }
 
@@ -101,7 +102,7 @@ async function recalculatePayslip(
   if (payslips.length === 0) {
     throw conflict('This run no longer pays that person. Recalculate it.');
   }
-  await writePayslips(work, { id: runId, month }, payslips);
+  await work.db.run(upsertPayslips(work, { id: runId, month }, payslips));
   await retally(work, month, branchId);
 }
 

@@ -77,6 +77,20 @@ export function inRun(work: ScopedWork, run: Run): Sql {
     ${when(!isInScope(work, run), sql`and p.branch_id = any(${branchIdsOf(run)})`)}`;
 }
 
+/** The names of those of these employees whom a run pays, by one look-up each. */
+export async function namesPaidBy(
+  work: ScopedWork,
+  run: Run,
+  employeeIds: readonly string[],
+): Promise<Map<string, string>> {
+  const rows = await work.db.all<{ id: string; name: string | null }>(sql`
+    select asked.id, (
+      select name from payslips
+      where employee_id = asked.id and month = ${run.month} and branch_id = any(${branchIdsOf(run)}))
+    from unnest(${[...new Set(employeeIds)]}::uuid[]) as asked(id)`);
+  return new Map(rows.flatMap(({ id, name }) => (name ? [[id, name]] : [])));
+}
+
 export function auditRun(work: ScopedWork, verb: string, run: Run): void {
   const { headcount, net } = addTallies(run.branches);
   const branch = run.branchName ?? 'All branches';

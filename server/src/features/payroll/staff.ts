@@ -8,6 +8,7 @@ import {
 } from '@school-hr/core/rules/dates';
 import { sql, type Sql } from '../../db/sql';
 import type { Work } from '../../work/work';
+import { ofFinalPayslip } from './storedPayslips';
 
 export interface Payee {
   employeeId: string;
@@ -55,12 +56,14 @@ export function findPayees(work: Work, month: IsoMonth, condition: Sql): Promise
       and ${lastDayOf(month)} between post.starts_on and post.ends_on and ${condition}`);
 }
 
-/** A condition for `findPayees`: whoever a run of these branches pays, or may owe arrears. */
+/**
+ * A condition for `findPayees`: whoever a run of these branches pays, or may owe arrears. It leaves
+ * out anyone whose month another branch has paid, by a payslip or as arrears.
+ */
 export function answersFor(month: IsoMonth, branchIds: readonly string[]): Sql {
   return sql`post.branch_id = any(${branchIds})
     and (${employedIn(month)}
       or exists (select from unsettled_months where employee_id = e.id and month < ${month}))
-    and not exists (
-      select from payslips p join payroll_runs r on r.id = p.run_id
-      where p.employee_id = e.id and p.month = ${month} and r.month = ${month} and r.state <> 'draft')`;
+    and ${ofFinalPayslip('id', sql`e.id`, month)} is null
+    and not exists (select from settled_arrears where employee_id = e.id and for_month = ${month})`;
 }

@@ -1,13 +1,25 @@
 import type { MonthPay, Payslip, PayTotals } from '@school-hr/core/contract/payroll';
+import type { IsoMonth } from '@school-hr/core/rules/dates';
 import type { Pay } from '@school-hr/core/rules/payroll/calculate';
 import type { Totals } from '@school-hr/core/rules/payroll/lines';
-import { sql } from '../../db/sql';
+import { raw, sql, type Sql } from '../../db/sql';
 import { showAmount } from '../../work/localise';
 import type { Work } from '../../work/work';
 
 export type PayslipRow = Pay & Omit<Payslip, keyof MonthPay | 'flagged'>;
 
 export const PAYSLIPS = sql`payslips p join payroll_runs r on r.id = p.run_id`;
+
+/**
+ * One column of an employee's finalized payslip for a month, or null. A subquery and not a join:
+ * statistics lag behind a new run, and a join planned for one row would then take quadratic time.
+ */
+export function ofFinalPayslip(column: string, employeeId: Sql, month: Sql | IsoMonth): Sql {
+  return sql`(
+    select final.${raw(column)} from payslips final
+    where final.employee_id = ${employeeId} and final.month = ${month}
+      and (select state from payroll_runs where id = final.run_id) <> 'draft')`;
+}
 
 export const PAYSLIP_COLUMNS = sql`
   p.id, p.run_id, p.employee_id, p.month, r.state, p.name, p.code, p.department, p.designation,

@@ -1,7 +1,7 @@
 import { createHash } from 'node:crypto';
 import { addMonths } from '@school-hr/core/rules/dates';
 import type { Pay } from '@school-hr/core/rules/payroll/calculate';
-import { raw, rowsOf, sql } from '../../db/sql';
+import { raw, rowsOf, sql, type Sql } from '../../db/sql';
 import type { Work } from '../../work/work';
 import { EMPLOYEES } from '../people';
 import type { Calculated } from './calculator';
@@ -44,12 +44,12 @@ export function digestOf({ lines, workingDays, paidDays }: Pay): string {
     .digest('base64url');
 }
 
-/** Writes payslips into a draft, taking over any that another draft of the month holds. */
-export async function writePayslips(
-  { db, institution }: Work,
+/** A statement that writes payslips into a draft, taking over any that another draft of the month holds. */
+export function upsertPayslips(
+  { institution }: Work,
   { id, month }: Pick<Run, 'id' | 'month'>,
   payslips: readonly Calculated[],
-): Promise<void> {
+): Sql {
   const rows = payslips.map(({ payee, pay, movement }) => ({
     employeeId: payee.employeeId,
     branchId: payee.branchId,
@@ -59,7 +59,7 @@ export async function writePayslips(
     digest: digestOf(pay),
     ...pay,
   }));
-  await db.run(sql`
+  return sql`
     insert into payslips (institution_id, month, ${raw(COLUMNS.join())})
     select ${institution.id}, ${month}, ${id},
       (select net from payslips where employee_id = e.id and month = ${addMonths(month, -1)}),
@@ -67,7 +67,7 @@ export async function writePayslips(
     from ${rowsOf(rows, CALCULATED)}, ${EMPLOYEES}, branches b
     where e.id = given."employeeId" and b.id = given."branchId"
     on conflict (employee_id, month) do update
-      set ${raw(COLUMNS.map(column => `${column} = excluded.${column}`).join())}`);
+      set ${raw(COLUMNS.map(column => `${column} = excluded.${column}`).join())}`;
 }
 
 /** Brings a draft's names up to date, so that a spelling put right since needs no recalculation. */
