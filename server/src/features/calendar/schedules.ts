@@ -3,7 +3,7 @@ import type { scheduleRoutes, WorkingMonth } from '@school-hr/core/contract/sche
 import { workDay, type Posting } from '@school-hr/core/rules/calendar';
 import { datesIn, type IsoDate, type IsoMonth } from '@school-hr/core/rules/dates';
 import { inForce } from '@school-hr/core/rules/timeline';
-import { loadDeciders } from '../../access/admins';
+import { loadMayDecide } from '../../access/mayDecide';
 import { requireBranch, type ScopedWork } from '../../access/scope';
 import { sql } from '../../db/sql';
 import type { Work } from '../../work/work';
@@ -52,9 +52,9 @@ export async function readPostings(
   id: string,
 ): Promise<ReplyOf<typeof scheduleRoutes.postings>> {
   const employee = await requireEmployee(work, id);
-  const decidersOf = await loadDeciders(work);
+  const mayDecide = await loadMayDecide(work);
   return {
-    mayEdit: decidersOf(employee).includes(work.actor.userId),
+    mayEdit: mayDecide(employee),
     timeline: await work.db.all(sql`
       select p.starts_on, p.branch_id, b.name as branch_name, p.week, p.work_start, p.check_in_required
       from postings p join branches b on b.id = p.branch_id
