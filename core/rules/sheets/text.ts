@@ -28,6 +28,11 @@ export function saysNothing(text: string): boolean {
   return /^(?:[-–—]+|n\/a|null)$/i.test(text);
 }
 
+/** What a spreadsheet leaves of a code that it takes for a number. */
+export function withoutZeros(code: string): string {
+  return code.replace(/^0+(?=\d+$)/, '');
+}
+
 interface NameParts {
   name?: string;
   firstName?: string;

@@ -39,6 +39,8 @@ export interface Row<Values> {
 
 /** What is particular to one kind of import. */
 export interface Importer<Values extends object> {
+  /** Those that it fills. */
+  tables: string;
   fields(work: ScopedWork): Promise<Fields<Values>>;
   /** Tells `review` what each row would do, and answers with the function that does it. */
   plan(

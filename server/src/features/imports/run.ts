@@ -21,6 +21,7 @@ const ANSWERS = {
   decimalMark: 'decimalMark=point or decimalMark=comma',
   salaryFrom: 'salaryFrom=YYYY-MM-DD',
 };
+const ROWS_THAT_CHANGE_PLANS = 200;
 const PROBLEMS_IN_A_MESSAGE = 5;
 
 function assertReady(
@@ -71,7 +72,7 @@ function describeLayout(
 }
 
 /** Previews a file or, with `commit`, saves all of it or none. */
-export function runImport<Values extends object>(
+export async function runImport<Values extends object>(
   outer: ScopedWork,
   kind: ImportKind,
   importer: Importer<Values>,
@@ -111,9 +112,14 @@ export function runImport<Values extends object>(
   if (!options.commit) {
     return run(outer);
   }
-  return transact(outer, async work => {
+  const saved = await transact(outer, async work => {
     // A file that is sent twice at once is planned the second time against what the first saved.
     await lock(work.db, `imports:${work.institution.id}`);
     return run(work);
   });
+  if (saved.added + saved.changed >= ROWS_THAT_CHANGE_PLANS) {
+    // Otherwise the first payroll after it is planned as if the tables were still empty.
+    await outer.db.script(`analyze ${importer.tables}`);
+  }
+  return saved;
 }

@@ -55,7 +55,7 @@ async function insertEmployees(
     from ${rowsOf(employees, { userId: 'uuid', branchId: 'uuid', role: 'text', name: 'text', email: 'text', activeUntil: 'date' })}
     on conflict (id) do update set
       branch_id = excluded.branch_id, name = excluded.name, active_until = excluded.active_until`);
-  const rows = employees.map(employee => ({ ...employee, searchText: searchTextOf(employee) }));
+  const rows = employees.map(employee => ({ searchText: searchTextOf(employee), ...employee }));
   await db.run(sql`
     insert into employees (institution_id, id, user_id, code, department, designation,
       join_date, exit_date, entered_on, search_text)
@@ -79,11 +79,20 @@ export async function addPeople(work: ScopedWork, people: readonly NewPerson[]):
   const employees = people.map(({ id, ...fields }): Employee => {
     const userId = adminsByEmail.get(fields.email ?? '')?.userId ?? randomUUID();
     audit(work, { action: 'employee.added', recordId: id, subjectId: userId, after: fields });
+    const { name, role, branchId, code, department, designation, joinDate } = fields;
+    const { exitDate, activeUntil } = changeTenure(STAYING, fields, work.today);
     return {
-      ...fields,
-      ...changeTenure(STAYING, fields, work.today),
       id,
       userId,
+      name,
+      role,
+      branchId,
+      code,
+      department,
+      designation,
+      joinDate,
+      exitDate,
+      activeUntil,
       email: fields.email ?? null,
       enteredOn: work.today,
       firstSignInOn: null,

@@ -27,13 +27,12 @@ function personColumns({ today }: Work): Sql {
 }
 
 function present(work: Work, row: PersonRow): Employee & Person {
-  return {
-    ...row,
-    ...row.posting,
+  // In place, because copying each row of a whole staff list costs more than reading it.
+  return Object.assign(row, row.posting, {
     grossMonthly: showAmount(work, row.gross),
     status: row.activeUntil >= work.today ? 'active' : 'inactive',
     hasSignedIn: row.firstSignInOn !== null,
-  };
+  } as const);
 }
 
 export async function readPerson(work: ScopedWork, id: string): Promise<Person> {

@@ -30,7 +30,7 @@ export async function insertPostings(
   const rows = employees.flatMap(({ employeeId, timeline }) =>
     timeline.map((posting, index) => {
       const next = timeline[index + 1];
-      return { ...posting, employeeId, endsOn: next ? addDays(next.startsOn, -1) : FOREVER };
+      return { employeeId, endsOn: next ? addDays(next.startsOn, -1) : FOREVER, ...posting };
     }),
   );
   await db.run(sql`

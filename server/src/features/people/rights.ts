@@ -1,13 +1,14 @@
+import type { Person } from '@school-hr/core/contract/people';
 import type { Posting } from '@school-hr/core/rules/calendar';
 import { assertMayDecide, assertMayManageAccount } from '../../access/admins';
 import type { ScopedWork } from '../../access/scope';
 import type { Employee } from './employees';
 
-export type EmployeeChange = Partial<Employee & Posting & { grossMonthly: string }>;
+type EmployeeChange = Partial<Employee & Posting & Pick<Person, 'grossMonthly' | 'status'>>;
 type Fields = readonly (keyof EmployeeChange)[];
 
 export const TENURE_FIELDS = ['joinDate', 'exitDate', 'activeUntil'] as const;
-const ACCOUNT_FIELDS: Fields = ['role', 'email', 'exitDate', 'activeUntil', 'branchId'];
+const ACCOUNT_FIELDS: Fields = ['role', 'email', 'status', 'exitDate', 'activeUntil', 'branchId'];
 const MATTERS: Record<string, Fields> = {
   'join or exit date': TENURE_FIELDS,
   'branch, hours or exemption from check-in': ['branchId', 'week', 'workStart', 'checkInRequired'],

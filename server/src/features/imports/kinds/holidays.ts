@@ -41,6 +41,8 @@ function covers(entry: CalendarEntry, { start, end, branchId, kind }: HolidayFie
 const { shape } = holidayFields;
 
 export const holidayImporter: Importer<Values> = {
+  tables: 'holidays',
+
   async fields(work) {
     const branch = await branchField(work);
     const anyBranch = {

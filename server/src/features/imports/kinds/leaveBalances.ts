@@ -20,6 +20,7 @@ function spellings(name: string): string[] {
 }
 
 export const leaveBalanceImporter: Importer<Values> = {
+  tables: 'leave_entries',
   starter: activeStaff,
 
   async fields(work) {

@@ -90,6 +90,13 @@ describe('someone already on the list', () => {
     ]);
   });
 
+  test('keeps the leading zeros that a spreadsheet has dropped', async () => {
+    await commit([`${HEADINGS},Account,Sort code`, '007,Ana,2020-01-15,100,00123456,04-00-04']);
+    expect(await commit(['Code,Name,Account,Sort code', '7,Ana,123456,40004'])).toMatchObject({
+      unchanged: 1,
+    });
+  });
+
   test('gets a changed salary only from a date', async () => {
     const { id } = await school.enter({ code: 'A1' });
     const file = ['Code,Salary', 'A1,36000'];

@@ -84,6 +84,7 @@ async function planRows(
 }
 
 export const peopleImporter: Importer<PersonValues> = {
+  tables: 'users, employees, postings, salaries, bank_accounts',
   fields: peopleFields,
 
   async plan(work, rows, review) {

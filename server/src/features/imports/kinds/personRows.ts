@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import type { BankDetails } from '@school-hr/core/contract/paySetup';
 import { personFields, type Person } from '@school-hr/core/contract/people';
 import { FOREVER } from '@school-hr/core/rules/dates';
-import { fullName } from '@school-hr/core/rules/sheets/text';
+import { fullName, withoutZeros } from '@school-hr/core/rules/sheets/text';
 import { inForce } from '@school-hr/core/rules/timeline';
 import {
   assertMayDecide,
@@ -58,16 +58,21 @@ function wantedBy(
   return values;
 }
 
+/** A number that has only lost its leading zeros is still the stored one. */
+function codeOr(stored: string | undefined, given: string | undefined): string | undefined {
+  return given === undefined || given === withoutZeros(stored ?? '') ? stored : given;
+}
+
 /** A new account number brings its own bank, so nothing of the old account's carries over. */
 function bankDetails(values: Values, name: string, before?: BankDetails): BankDetails | undefined {
-  const { accountNumber = before?.accountNumber } = values;
+  const accountNumber = codeOr(before?.accountNumber, values.accountNumber);
   const kept = accountNumber === before?.accountNumber ? before : undefined;
   return accountNumber === undefined
     ? undefined
     : {
         accountNumber,
         accountHolder: values.accountHolder ?? kept?.accountHolder ?? name,
-        bankCode: values.bankCode ?? kept?.bankCode ?? '',
+        bankCode: codeOr(kept?.bankCode, values.bankCode) ?? '',
         bankName: values.bankName ?? kept?.bankName ?? '',
       };
 }
@@ -157,15 +162,10 @@ export async function planChange(
   if (changesBank) {
     await review.check(row, 'accountNumber', () => assertMayDecide(work, [person], 'bank details'));
   }
+  // A first e-mail switches check-in on, unless the row says otherwise.
+  const { checkInRequired } = change.email ? values : change;
   return {
-    edit:
-      changed.length > 0
-        ? {
-            ...change,
-            id: person.id,
-            checkInRequired: change.email ? values.checkInRequired : change.checkInRequired,
-          }
-        : undefined,
+    edit: changed.length > 0 ? { id: person.id, ...change, checkInRequired } : undefined,
     bank: changesBank ? details : undefined,
   };
 }

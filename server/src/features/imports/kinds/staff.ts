@@ -1,6 +1,6 @@
 import { personFields } from '@school-hr/core/contract/people';
 import { groupBy } from '@school-hr/core/rules/grouping';
-import { fullName, tidy } from '@school-hr/core/rules/sheets/text';
+import { fullName, tidy, withoutZeros } from '@school-hr/core/rules/sheets/text';
 import { isInScope, usersInView, type ScopedWork } from '../../../access/scope';
 import { sql } from '../../../db/sql';
 import { findEmployees, type Employee } from '../../people';
@@ -32,7 +32,6 @@ export const WHO_FIELDS: Fields<Who> = {
 };
 
 const keyOf = (text: string): string => tidy(text).toLowerCase();
-const withoutZeros = (code: string): string => code.replace(/^0+(?=\d+$)/, '');
 
 /** Finds employees by code. A spreadsheet turns 007 into 7, which still finds someone of the same name. */
 export function codeFinder<Found extends Employee>(

@@ -22,6 +22,8 @@ test('names and classes are put together from their parts', async () => {
   ];
   expect(await commit(file)).toMatchObject({ added: 2 });
   expect(await commit(file)).toMatchObject({ added: 0, unchanged: 2 });
+  expect(await commit(file.map(line => line.replace('007', '7')))).toMatchObject({ added: 0 });
+  await commit(file);
   expect(await seats()).toEqual([
     ['Ira Das', '9 B', '007'],
     ['Om', '10', '8'],

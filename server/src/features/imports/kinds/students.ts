@@ -15,10 +15,17 @@ function seatOf({ branchId, className, rollNo }: Omit<StudentFields, 'name'>): s
   return [branchId, classKey(tidy(className)), tidy(rollNo).toLowerCase()].join('\n');
 }
 
+/** The name counts, since next year's list gives the seat to a child with no part in its attendance. */
+function identityOf({ name, branchId, className, rollNo }: StudentFields): string {
+  return [seatOf({ branchId, className, rollNo: withoutZeros(rollNo) }), ...wordsOf(name)].join();
+}
+
 const { shape } = studentFields;
 
 /** A student is known by their e-mail, which lets a file move them, or else by name, class and roll number. */
 export const studentImporter: Importer<Values> = {
+  tables: 'users, students, classes',
+
   fields: async work => ({
     ...nameFields('Student'),
     rollNo: {
@@ -66,10 +73,12 @@ export const studentImporter: Importer<Values> = {
     await lockStudents(work);
     const students = await everyStudent(work);
     const byEmail = new Map(students.map(student => [student.email, student]));
-    const bySeat = new Map(students.map(student => [seatOf(student), student]));
     const withEmail = (email?: string): Student | undefined =>
       email ? byEmail.get(email) : undefined;
     const foundByEmail = new Set(rows.map(({ values }) => withEmail(values.email)));
+    const others = students.filter(student => !foundByEmail.has(student));
+    const bySeat = new Map(others.map(student => [seatOf(student), student]));
+    const byIdentity = new Map(others.map(student => [identityOf(student), student]));
     const checkEmail = await emailCheck(work, rows, review);
 
     const enrolments: Enrolment[] = [];
@@ -86,11 +95,8 @@ export const studentImporter: Importer<Values> = {
       }
       review.validate(row, 'name', shape.name, fields.name);
       review.validate(row, 'className', shape.className, className);
-      const seated = bySeat.get(seatOf(fields));
-      const staying = foundByEmail.has(seated) ? undefined : seated;
-      // Next year's list gives the seat to another child, who must not inherit the attendance.
-      const isSameChild = staying && wordsOf(staying.name).join() === wordsOf(fields.name).join();
-      const before = withEmail(email) ?? (isSameChild ? staying : undefined);
+      const staying = bySeat.get(seatOf(fields));
+      const before = withEmail(email) ?? byIdentity.get(identityOf(fields));
       if (staying && staying !== before) {
         review.problem(
           row,

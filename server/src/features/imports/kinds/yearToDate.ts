@@ -38,6 +38,7 @@ function monthChoice(month: IsoMonth): Choice<IsoMonth> {
 }
 
 export const yearToDateImporter: Importer<Who & OpeningPayFields> = {
+  tables: 'opening_pay',
   starter: activeStaff,
 
   fields: async ({ today }) => ({
