@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { studentFields, type Student, type StudentFields } from '@school-hr/core/contract/students';
 import { isEmpty } from '@school-hr/core/rules/changes';
 import { plural } from '@school-hr/core/rules/format';
-import { fullName, tidy, wordsOf } from '@school-hr/core/rules/sheets/text';
+import { fullName, tidy, withoutZeros, wordsOf } from '@school-hr/core/rules/sheets/text';
 import { classKey } from '@school-hr/core/rules/students';
 import { everyStudent, lockStudents, saveStudents, type Enrolment } from '../../students';
 import type { Importer } from '../importer';
