@@ -5,7 +5,6 @@ import { store, useStored } from '../store';
 import { useProfile } from '../store/profile';
 import { formForgotten, formTyped } from '../store/slices/drafts';
 import { newId } from '../utils/newId';
-import { screensRefreshed } from './commands';
 import { discardDraft, sendOrQueue, useDrafts } from './drafts';
 import { defineQuery, type Query } from './queries';
 
@@ -42,7 +41,10 @@ export interface Marking {
 }
 
 /** The marks on screen: those made on this device, which survive a restart, over the server's. */
-export function useMarking({ classId, className, date, saved, students }: RollCall): Marking {
+export function useMarking(
+  { classId, className, date, saved, students }: RollCall,
+  refetch: () => Promise<unknown>,
+): Marking {
   const key = `rollCall ${classId} ${date}`;
   const { id: userId } = useProfile();
   const typed = useStored(state => state.drafts.typed[key]) as UnsentMarks | undefined;
@@ -94,8 +96,14 @@ export function useMarking({ classId, className, date, saved, students }: RollCa
       const reply = await sendOrQueue(classRoutes.mark, input, {
         key,
         title: `${className}, ${formatDate(date)}`,
+      }).catch((refusal: unknown) => {
+        // The class list or its marks have probably changed.
+        refetch();
+        throw refusal;
       });
-      await screensRefreshed();
+      if (reply) {
+        await refetch();
+      }
       // A student who was toggled while this was on its way is still unsaved.
       if (store.getState().drafts.typed[key] === sent) {
         store.dispatch(formForgotten(key));

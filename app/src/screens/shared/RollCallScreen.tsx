@@ -31,7 +31,7 @@ export default function RollCallScreen({ classId, date: chosen }: Params): React
     saved: null,
     students: [],
   };
-  const marking = useMarking(rollCall);
+  const marking = useMarking(rollCall, query.refetch);
   const colleague = rollCall.saved?.byName;
 
   const header = (
