@@ -54,7 +54,9 @@ async function openRun(replies = {}, review = {}) {
   await screen.findByText('Meera Nair');
 }
 
-const tap = async name => fireEvent.press(await screen.findByRole('button', { name }));
+async function tap(name) {
+  fireEvent.press(await screen.findByRole('button', { name }));
+}
 
 test('Finalize asks first, naming the total, and no pay is kept on the device', async () => {
   const alert = jest.spyOn(Alert, 'alert');
