@@ -69,6 +69,9 @@ test('a named teacher’s submitted form is locked until an admin returns it', a
   await principal.post(`${form}/return`, { reason: 'Give examples' });
   expect(await notified(head, 'evaluation_returned')).toMatchObject([{ refId: id }]);
   expect(await head.get(form)).toMatchObject({ submitted: false, returnReason: 'Give examples' });
+  expect((await head.get(`${path}/scoring`)).items).toMatchObject([
+    { evaluationId: id, progress: 'returned', total: 2 },
+  ]);
   expect(await score(head, teacher, [3, 3])).toMatchObject({ id, total: 3, returnReason: null });
 });
 

@@ -49,31 +49,39 @@ function worklist(work: ScopedWork, viewer: Viewer, cycle: CycleRow): Worklist {
   };
 }
 
+interface ScoringRow extends Omit<ScoringItem, 'evaluationId' | 'progress' | 'total'> {
+  form: { id: string; points: number | null; progress: ScoringItem['progress'] | null } | null;
+}
+
 export async function listScoring(
   work: ScopedWork,
   input: InputOf<typeof scoringRoutes.list>,
 ): Promise<Page<ScoringItem>> {
   const cycle = await requireCycle(work, input.id);
   const { among, toDo, done } = worklist(work, await loadViewer(work), cycle);
-  const page = await fetchPage<Omit<ScoringItem, 'total'> & { points: number | null }>(
+  const page = await fetchPage<ScoringRow>(
     work.db,
     {
-      select: sql`e.id, u.name, e.designation, e.department, mine.id as evaluation_id, mine.points,
-        u.id = ${work.actor.userId} as is_self,
-        case when mine.submitted then 'submitted'
-          when mine.return_reason is not null then 'returned'
-          when mine.scores <> '{}' then 'draft'
-          else 'blank' end as progress`,
-      from: sql`${EMPLOYEES} left join lateral (
-        select v.* from ${formsAbout(cycle)} and v.evaluator_id = ${work.actor.userId} limit 1
-      ) as mine on true`,
+      // A subquery rather than a join, so that it runs only for the rows of the page.
+      select: sql`e.id, u.name, e.designation, e.department, u.id = ${work.actor.userId} as is_self,
+        (select json_build_object('id', v.id, 'points', v.points, 'progress', case
+            when v.submitted then 'submitted'
+            when v.return_reason is not null then 'returned'
+            when v.scores <> '{}' then 'draft' end)
+          from ${formsAbout(cycle)} and v.evaluator_id = ${work.actor.userId}) as form`,
+      from: EMPLOYEES,
       where: sql`${among} and ${input.done ? done : toDo}
         ${when(isManager(work), andMatches('e.search_text', input.q))}`,
       orderBy: ['lower(u.name)', 'u.id'],
     },
     input,
   );
-  return mapPage(page, row => ({ ...row, total: totalOf(row.points) }));
+  return mapPage(page, ({ form, ...person }) => ({
+    ...person,
+    evaluationId: form?.id ?? null,
+    progress: form?.progress ?? 'blank',
+    total: totalOf(form?.points ?? null),
+  }));
 }
 
 /** The colleague after this person on the user's to-do list, going round to its top after the last. */
