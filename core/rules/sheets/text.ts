@@ -12,6 +12,13 @@ export function tidy(text: string): string {
     : text.normalize('NFC').replace(INVISIBLE, '').replace(/\s+/g, ' ').trim();
 }
 
+/** The start of a cell, fit to show: no control characters, and no half of an emoji. */
+export function excerpt(cell: SheetCell, length: number = 60): string {
+  return String(cell)
+    .slice(0, length)
+    .replace(/[\p{Cc}\p{Cs}]/gu, '\ufffd');
+}
+
 /** Lower-case words without Latin accents or punctuation. */
 export function wordsOf(text: string): string[] {
   return (

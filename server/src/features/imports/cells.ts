@@ -2,7 +2,7 @@ import { formatDate, formatMoney, plural } from '@school-hr/core/rules/format';
 import { parseMoney, toDecimal } from '@school-hr/core/rules/money';
 import { amountReadings, markFor, marksInUse } from '@school-hr/core/rules/sheets/amounts';
 import { dateReadings, orderOf } from '@school-hr/core/rules/sheets/dates';
-import { wordsOf, type SheetCell } from '@school-hr/core/rules/sheets/text';
+import { excerpt, wordsOf, type SheetCell } from '@school-hr/core/rules/sheets/text';
 import type { Work } from '../../work/work';
 import type { Field } from './importer';
 import type { Review } from './review';
@@ -15,7 +15,7 @@ export type Reading =
 export type CellReader = (cell: SheetCell) => Reading;
 type Setting = Pick<Review<object>, 'options' | 'notes'>;
 
-const quoted = (cell: SheetCell): string => `“${String(cell).slice(0, 60)}”`;
+const quoted = (cell: SheetCell): string => `“${excerpt(cell)}”`;
 
 /** Reads dates in the one order of day and month that all of a file's `cells` point to. */
 export function dateReader(

@@ -6,7 +6,7 @@ import type {
   ImportRow,
 } from '@school-hr/core/contract/imports';
 import { formatDate, formatMoney, plural } from '@school-hr/core/rules/format';
-import { tidy } from '@school-hr/core/rules/sheets/text';
+import { excerpt, tidy } from '@school-hr/core/rules/sheets/text';
 import { Refusal } from '../../errors';
 import type { Field, Fields, Row } from './importer';
 import type { Layout } from './layout';
@@ -36,7 +36,7 @@ export class Review<Values> {
 
   private place(row: Numbered | null, field: Name<Values>, message: string): ImportProblem {
     const [column = -1] = this.layout.columns.get(field) ?? [];
-    const heading = this.layout.headings[column] || this.fields[field].label;
+    const heading = excerpt(this.layout.headings[column] ?? '') || this.fields[field].label;
     // A value that was given for every row is wrong once, not on each of them.
     const number = row && !this.options.values?.[field] ? row.number : null;
     return { row: number, field, column: heading, message };

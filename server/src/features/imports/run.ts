@@ -5,6 +5,7 @@ import type {
   ImportReport,
 } from '@school-hr/core/contract/imports';
 import { plural } from '@school-hr/core/rules/format';
+import { excerpt } from '@school-hr/core/rules/sheets/text';
 import type { ScopedWork } from '../../access/scope';
 import { lock } from '../../db/sql';
 import { Refusal } from '../../errors';
@@ -62,11 +63,8 @@ function describeLayout(
       column: layout.columns.get(name)?.[0] ?? null,
     })),
     columns: layout.headings.map((heading, column) => ({
-      heading: heading.slice(0, 120) || `Column ${column + 1}`,
-      example: String(firstRows.find(({ cells }) => cells[column])?.cells[column] ?? '').slice(
-        0,
-        60,
-      ),
+      heading: excerpt(heading) || `Column ${column + 1}`,
+      example: excerpt(firstRows.find(({ cells }) => cells[column])?.cells[column] ?? ''),
     })),
   };
 }

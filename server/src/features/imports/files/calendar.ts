@@ -1,7 +1,7 @@
 import ICAL from 'ical.js';
 import { addDays, later, type IsoDate } from '@school-hr/core/rules/dates';
 import { groupBy } from '@school-hr/core/rules/grouping';
-import { tidy } from '@school-hr/core/rules/sheets/text';
+import { excerpt, tidy } from '@school-hr/core/rules/sheets/text';
 import { wallClock } from '@school-hr/core/rules/zone';
 import { invalid } from '../../../errors';
 import type { Work } from '../../../work/work';
@@ -36,7 +36,7 @@ function* occurrencesOf({ institution, today }: Work, event: ICAL.Event): Genera
   if (!repeatsSimply(event)) {
     throw invalid(
       'file',
-      `“${event.summary}” repeats in a way that cannot be read. Remove it from the file.`,
+      `“${excerpt(event.summary)}” repeats in a way that cannot be read. Remove it from the file.`,
     );
   }
   const lastYear = Number(today.slice(0, 4)) + YEARS_AHEAD;
@@ -49,7 +49,7 @@ function* occurrencesOf({ institution, today }: Work, event: ICAL.Event): Genera
     const [from, until] = [local(startDate), local(endDate)];
     if (item.component.getFirstPropertyValue('status') !== 'CANCELLED') {
       yield {
-        name: tidy(item.summary ?? '').slice(0, 120) || 'Holiday',
+        name: excerpt(tidy(item.summary ?? ''), 120) || 'Holiday',
         start: from.date,
         // An event ends just before its end, so one that ends at midnight leaves that day out.
         end: later(from.date, addDays(until.date, until.time === '00:00' ? -1 : 0)),

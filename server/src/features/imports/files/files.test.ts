@@ -78,6 +78,7 @@ test('where every date could be either, it asks', async () => {
 
 test.each([
   ['1,A,2020-01-01,30k', 'Salary', 'not an amount'],
+  ['1,A,2020-01-01,a\0b', 'Salary', '“a\ufffdb”'],
   ['1,A,2020-01-01,-5', 'Salary', 'Enter an amount'],
   ['1,A,2020-01-01,1000.505', 'Salary', '2 decimal places'],
   ['1,A,2020-01-01,', 'Salary', 'Required'],
