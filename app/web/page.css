@@ -17,8 +17,52 @@ body,
   display: flex;
 }
 
-#root :focus-visible,
-[role='dialog'] :focus-visible {
+:focus-visible:not(.screen) {
   outline: 2px solid #3b82f6;
   outline-offset: -2px;
+}
+
+/* A second ring, for where the first lies on blue. */
+button:focus-visible {
+  box-shadow: inset 0 0 0 4px #fff;
+}
+
+.screen {
+  display: flex;
+  flex: 1;
+  flex-direction: column;
+  min-height: 0;
+  outline: none;
+}
+
+.screen[inert] {
+  content-visibility: hidden;
+}
+
+/* Above the sheets. */
+.banners {
+  position: fixed;
+  inset: 0 0 auto;
+  z-index: 10000;
+  pointer-events: none;
+}
+
+.glyph {
+  position: relative;
+  flex: none;
+  width: 1em;
+  font-family: Ionicons;
+  line-height: 1.1;
+  user-select: none;
+}
+
+.moment {
+  position: absolute;
+  box-sizing: border-box;
+  width: 100%;
+  height: 100%;
+  padding: 0 12px;
+  border: 0;
+  font: 16px system-ui;
+  cursor: pointer;
 }

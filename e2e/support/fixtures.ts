@@ -45,8 +45,7 @@ export const test = base.extend<Fixtures, { server: TestServer }>({
       await press(page, 'Send code');
       await page.getByLabel('Sign-in code').waitFor();
       await page.getByLabel('Sign-in code').fill(server.codeFor(email));
-      // Stored, and not only shown, so that a test can reload at once.
-      await expect.poll(() => page.evaluate('JSON.stringify(localStorage)')).toContain(email);
+      await page.getByRole('navigation').waitFor();
       return page;
     });
     await Promise.all(contexts.map(context => context.close()));

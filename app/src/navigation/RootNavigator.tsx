@@ -1,9 +1,11 @@
-import { lazy, Suspense, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useStored } from '../store';
 import { ProfileContext } from '../store/profile';
+import OnDemand from './OnDemand';
+import type { Importer } from './screen';
 import SignedInApp from './SignedInApp';
 
-const SignInFlow = lazy(() => import('./SignInFlow'));
+const signInFlow: Importer<object> = () => import('./SignInFlow');
 
 export default function RootNavigator(): ReactElement {
   const profile = useStored(state => state.account.profile);
@@ -12,8 +14,6 @@ export default function RootNavigator(): ReactElement {
       <SignedInApp key={profile.id + profile.role} />
     </ProfileContext>
   ) : (
-    <Suspense>
-      <SignInFlow />
-    </Suspense>
+    <OnDemand load={signInFlow} />
   );
 }

@@ -1,11 +1,13 @@
 import { useIsFocused, useRoute } from '@react-navigation/native';
-import { Suspense, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import AccessDenied from '../components/common/AccessDenied';
 import Screen from '../components/common/Screen';
 import Spinner from '../components/common/Spinner';
+import ScreenLayer from '../platform/ScreenLayer';
 import { OnScreenContext } from '../services/queries';
 import { useProfile } from '../store/profile';
 import CrashGuard from './CrashGuard';
+import OnDemand from './OnDemand';
 import { mayOpen, type ScreenEntry } from './screen';
 import { screens, type ScreenName } from './screens';
 
@@ -13,20 +15,19 @@ export default function ScreenHost(): ReactElement {
   const { name, params } = useRoute();
   const isFocused = useIsFocused();
   const entry = screens[name as ScreenName] as ScreenEntry<object>;
-  if (!mayOpen(entry, useProfile())) {
-    return (
-      <Screen title="School HR">
-        <AccessDenied reason="This screen is not open to your role." />
-      </Screen>
-    );
-  }
   return (
-    <OnScreenContext value={isFocused}>
-      <CrashGuard>
-        <Suspense fallback={<Spinner />}>
-          <entry.Body {...params} />
-        </Suspense>
-      </CrashGuard>
-    </OnScreenContext>
+    <ScreenLayer isInFront={isFocused}>
+      <OnScreenContext value={isFocused}>
+        {mayOpen(entry, useProfile()) ? (
+          <CrashGuard>
+            <OnDemand load={entry.load} props={params} meanwhile={<Spinner />} />
+          </CrashGuard>
+        ) : (
+          <Screen title="School HR">
+            <AccessDenied reason="This screen is not open to your role." />
+          </Screen>
+        )}
+      </OnScreenContext>
+    </ScreenLayer>
   );
 }

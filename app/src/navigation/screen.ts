@@ -1,4 +1,4 @@
-import { lazy, type ComponentType } from 'react';
+import type { ComponentType } from 'react';
 import type { Profile } from '@school-hr/core/contract/accounts';
 import type { Action } from '@school-hr/core/contract/actions';
 import type { IconName } from '../components/common/Icon';
@@ -16,16 +16,18 @@ interface Listing {
   ofEmployee?: { label: string; icon: IconName };
 }
 
+export type Importer<Params> = () => Promise<{ default: ComponentType<Params> }>;
+
 export interface ScreenEntry<Params> extends Listing {
-  Body: ComponentType<Params>;
+  load: Importer<Params>;
 }
 
 /** A screen, loaded when first opened. Its props are its parameters, and so are all strings. */
 export function screen<Params extends object>(
-  load: () => Promise<{ default: ComponentType<Params> }>,
+  load: Importer<Params>,
   listing: Listing,
 ): ScreenEntry<Params> {
-  return { ...listing, Body: lazy(load) };
+  return { ...listing, load };
 }
 
 export const isEmployee = (profile: Profile): boolean => profile.employeeId !== null;

@@ -1,18 +1,26 @@
-import DateTimePicker from '@react-native-community/datetimepicker';
+import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { format } from 'date-fns/format';
 import { parse } from 'date-fns/parse';
 import { useState, type ReactElement } from 'react';
-import { Platform, StyleSheet } from 'react-native';
-import { formatDay } from '@school-hr/core/rules/format';
-import Icon from '../components/common/Icon';
+import { Keyboard, Platform } from 'react-native';
+import Button from '../components/common/Button';
+import Sheet from '../components/common/Sheet';
+import Stack from '../components/common/Stack';
 import Tappable from '../components/common/Tappable';
-import Text from '../components/common/Text';
-import { SPACE, usePalette } from '../theme';
+import MomentFace, { showMoment } from '../components/form/MomentFace';
+import { usePalette } from '../theme';
 import type { MomentInputProps } from './types';
 
 const PATTERNS = { date: 'yyyy-MM-dd', time: 'HH:mm' };
 
-/** The system's picker: a dialog on Android, unfolding in place on iOS. */
+function within(moment: string, min?: string, max?: string): string {
+  if (min && moment < min) {
+    return min;
+  }
+  return max && moment > max ? max : moment;
+}
+
+/** The system's picker: a dialog on Android, and on iOS in a sheet, as a field may be too narrow. */
 export default function MomentInput({
   mode,
   label,
@@ -23,42 +31,53 @@ export default function MomentInput({
 }: MomentInputProps): ReactElement {
   const { scheme } = usePalette();
   const [isOpen, setOpen] = useState(false);
-  const read = (text?: string): Date | undefined =>
-    text ? parse(text, PATTERNS[mode], new Date()) : undefined;
-  const shown = value && mode === 'date' ? formatDay(value) : value;
-  const inPlace = mode === 'date' ? 'inline' : 'spinner';
+  const read = (text: string): Date => parse(text, PATTERNS[mode], new Date());
+  const offered = within(value || format(new Date(), PATTERNS[mode]), min, max);
+  const picker = {
+    mode,
+    value: read(offered),
+    minimumDate: min ? read(min) : undefined,
+    maximumDate: max ? read(max) : undefined,
+    onValueChange: (_event: unknown, picked: Date): void =>
+      onChange(format(picked, PATTERNS[mode])),
+  };
+
+  function open(): void {
+    Keyboard.dismiss();
+    if (Platform.OS === 'android') {
+      // The component would reset its dialog each time the form is drawn again.
+      DateTimePickerAndroid.open({ ...picker, is24Hour: true });
+    } else {
+      setOpen(true);
+    }
+  }
+  // iOS reports no change for the moment that it opened on, which is usually today.
+  function accept(): void {
+    onChange(offered);
+    setOpen(false);
+  }
+
   return (
     <>
-      <Tappable
-        aria-label={label}
-        aria-valuetext={shown}
-        style={styles.box}
-        onPress={() => setOpen(!isOpen)}
-      >
-        <Text tone={value ? undefined : 'quiet'} grow>
-          {shown || `Choose a ${mode}`}
-        </Text>
-        <Icon name={mode === 'date' ? 'calendar-outline' : 'time-outline'} tone="quiet" />
+      <Tappable aria-label={label} aria-valuetext={showMoment({ mode, value })} onPress={open}>
+        <MomentFace mode={mode} value={value} />
       </Tappable>
       {isOpen && (
-        <DateTimePicker
-          mode={mode}
-          display={Platform.OS === 'ios' ? inPlace : 'default'}
-          themeVariant={scheme}
-          value={read(value) ?? new Date()}
-          minimumDate={read(min)}
-          maximumDate={read(max)}
-          onDismiss={() => setOpen(false)}
-          onValueChange={(_event, picked) => {
-            setOpen(Platform.OS === 'ios' && mode === 'time');
-            onChange(format(picked, PATTERNS[mode]));
-          }}
-        />
+        <Sheet
+          title={label}
+          footer={<Button label="Done" onPress={accept} />}
+          draggable={false}
+          onClose={() => setOpen(false)}
+        >
+          <Stack align="center">
+            <DateTimePicker
+              {...picker}
+              display={mode === 'date' ? 'inline' : 'spinner'}
+              themeVariant={scheme}
+            />
+          </Stack>
+        </Sheet>
       )}
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  box: { flexDirection: 'row', alignItems: 'center', minHeight: 46, paddingHorizontal: SPACE.md },
-});

@@ -1,32 +1,44 @@
-import type { CSSProperties, ReactElement } from 'react';
-import { RADIUS, SPACE, usePalette } from '../theme';
+import { useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+import MomentFace from '../components/form/MomentFace';
+import { RADIUS, usePalette } from '../theme';
 import type { MomentInputProps } from './types';
 
-const BARE: CSSProperties = {
-  boxSizing: 'border-box',
-  width: '100%',
-  minHeight: 46,
-  padding: `0 ${SPACE.md}px`,
-  border: 0,
-  borderRadius: RADIUS.field,
-  background: 'none',
-  font: '16px -apple-system, BlinkMacSystemFont, "Segoe UI", Roboto, Helvetica, Arial, sans-serif',
-};
-
+/** The browser's input writes dates its own way, so it lies unseen over ours until keys are used. */
 export default function MomentInput({
   mode,
   label,
+  value,
+  min,
+  // Without a limit, the year takes six digits.
+  max = mode === 'date' ? '9999-12-31' : undefined,
   onChange,
-  ...limits
 }: MomentInputProps): ReactElement {
-  const { text, scheme } = usePalette();
+  const { text, field, scheme } = usePalette();
+  const [isTyping, setTyping] = useState(false);
+  const look = {
+    opacity: isTyping ? 1 : 0,
+    borderRadius: RADIUS.field,
+    background: field,
+    color: text,
+    colorScheme: scheme,
+  };
   return (
-    <input
-      type={mode}
-      aria-label={label}
-      style={{ ...BARE, color: text, colorScheme: scheme }}
-      onChange={event => onChange(event.target.value)}
-      {...limits}
-    />
+    <View>
+      <MomentFace mode={mode} value={value} />
+      <input
+        type={mode}
+        aria-label={label}
+        className="moment"
+        style={look}
+        value={value}
+        min={min}
+        max={max}
+        onChange={event => onChange(event.target.value)}
+        onClick={event => isTyping || event.currentTarget.showPicker()}
+        onKeyUp={() => setTyping(true)}
+        onBlur={() => setTyping(false)}
+      />
+    </View>
   );
 }

@@ -1,11 +1,12 @@
 import type { PropsWithChildren, ReactElement } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import { NotifierWrapper } from 'react-native-notifier';
+import { BannerHost } from './banner';
 
 export default function Overlays({ children }: PropsWithChildren): ReactElement {
   return (
     <GestureHandlerRootView>
-      <NotifierWrapper>{children}</NotifierWrapper>
+      {children}
+      <BannerHost />
     </GestureHandlerRootView>
   );
 }

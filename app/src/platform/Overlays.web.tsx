@@ -1,21 +1,18 @@
-import type { CSSProperties, PropsWithChildren, ReactElement } from 'react';
+import type { PropsWithChildren, ReactElement } from 'react';
+import { createPortal } from 'react-dom';
 import { bannerLayer, dialogLayer } from './layers.web';
 
-const ABOVE_SHEETS: CSSProperties = {
-  position: 'fixed',
-  inset: '0 0 auto',
-  zIndex: 10_000,
-  pointerEvents: 'none',
-};
-
 export default function Overlays({ children }: PropsWithChildren): ReactElement {
+  const banners = (
+    <div role="status" className="banners">
+      {bannerLayer.useContent()}
+    </div>
+  );
   return (
     <>
       {children}
       {dialogLayer.useContent()}
-      <div role="status" style={ABOVE_SHEETS}>
-        {bannerLayer.useContent()}
-      </div>
+      {createPortal(banners, document.body)}
     </>
   );
 }

@@ -10,6 +10,7 @@ import {
 } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { RADIUS, themed } from '../theme';
+import { BannerHost } from './banner';
 import type { SheetFrameProps } from './types';
 
 const HANDLE_HEIGHT = 24;
@@ -59,6 +60,7 @@ export default function SheetFrame({
             </BottomSheetScrollView>
             <View onLayout={measure('footer')}>{footer}</View>
           </BottomSheet>
+          <BannerHost />
         </GestureHandlerRootView>
       </KeyboardAvoidingView>
     </Modal>

@@ -49,6 +49,17 @@ export interface GradientFillProps {
   children?: ReactNode;
 }
 
+export interface GlyphProps {
+  name: IconName;
+  size: number;
+  color: string;
+}
+
+export interface ScreenLayerProps {
+  isInFront: boolean;
+  children: ReactNode;
+}
+
 export interface SheetFrameProps {
   label: string;
   header: ReactNode;

@@ -2,7 +2,7 @@ import { accountRoutes, type NewInstitution, type Tokens } from '@school-hr/core
 import { serviceRoutes } from '@school-hr/core/contract/service';
 import { isSame } from '@school-hr/core/rules/changes';
 import { vault } from '../platform/vault';
-import { store } from '../store';
+import { store, storeNow } from '../store';
 import { ownerLeft, profileLoaded } from '../store/slices/account';
 import { preferred } from '../store/slices/preferences';
 import { api } from './api';
@@ -25,7 +25,7 @@ export async function completeSignIn(tokens: Tokens): Promise<void> {
   if (profile.id !== store.getState().account.ownerId) {
     store.dispatch(ownerLeft());
   }
-  store.dispatch(profileLoaded(profile));
+  await storeNow(profileLoaded(profile));
 }
 
 export async function requestCode(email: string): Promise<string> {
@@ -62,5 +62,5 @@ export async function signOut(): Promise<void> {
     }
   });
   await vault.write(null);
-  store.dispatch(ownerLeft());
+  await storeNow(ownerLeft());
 }

@@ -4,10 +4,10 @@ import { nothing } from '@school-hr/core/contract/fields';
 import type { ReplyOf, RequestOf, Route } from '@school-hr/core/contract/route';
 import { showBanner } from '../platform/banner';
 import { onWakeUp } from '../platform/wakeUps';
-import { persistor, store, useStored } from '../store';
+import { store, storeNow, useStored } from '../store';
 import { draftDropped, draftKept, type Draft } from '../store/slices/drafts';
 import { defineCommand } from './commands';
-import { asFailure, type Failure } from './failure';
+import { asFailure, Failure } from './failure';
 
 const RETRY_MS = 15_000;
 const SENDING = { timeout: 10_000 };
@@ -31,6 +31,19 @@ export function discardDraft(key: string): void {
   store.dispatch(draftDropped(key));
 }
 
+/** A draft that the device cannot hold would vanish with the app, so its form is told instead. */
+async function enqueue(draft: Draft): Promise<void> {
+  const replaced = queued().find(({ key }) => key === draft.key);
+  if (!(await storeNow(draftKept(draft)))) {
+    store.dispatch(replaced ? draftKept(replaced) : draftDropped(draft.key));
+    throw new Failure(507, {
+      code: 'device_full',
+      message:
+        'Not sent: there is no connection, and no room on this device to keep it. Try again once you are online.',
+    });
+  }
+}
+
 /**
  * Sends a request now or, without a connection, queues it and answers with null. A refusal is
  * thrown. A request whose reply was lost is sent again, so its route must be safe to repeat.
@@ -51,8 +64,7 @@ export function sendOrQueue<R extends Route>(
         throw error;
       }
       const { method, path } = route;
-      store.dispatch(draftKept({ key, title, method, path, input, state: 'not_sent' }));
-      await persistor.flush();
+      await enqueue({ key, title, method, path, input, state: 'not_sent' });
       showBanner({
         title: 'Saved on this device',
         text: 'It will be sent when the connection returns.',

@@ -1,13 +1,14 @@
 import { skipToken, type SkipToken } from '@reduxjs/toolkit/query';
-import { createContext, useContext, useEffect, useMemo, useRef } from 'react';
+import { createContext, useContext, useEffect, useEffectEvent, useRef } from 'react';
 import type { Page } from '@school-hr/core/contract/fields';
 import type { ReplyOf, RequestOf, Route } from '@school-hr/core/contract/route';
-import { IS_PHONE_APP } from '../platform/device';
 import { store, useStored } from '../store';
 import { copyDropped, copyKept } from '../store/slices/offlineCopies';
 import { api, SERVER_DATA } from './api';
 import { asFailure, type Failure } from './failure';
 import { call } from './http';
+import { copier, type Copier, type Keep } from './keeping';
+import { useLaterPages } from './laterPages';
 
 export { skipToken };
 
@@ -26,16 +27,11 @@ export interface Query<Data> {
 export interface ListQuery<Item> extends Query<Item[]> {
   hasMore: boolean;
   loadMore(): void;
+  /** Lets a long list refresh only the pages that are being read. */
+  noteRowInView?(row: number): void;
 }
 
-type ItemOf<R extends Route> = ReplyOf<R> extends Page<infer Item> ? Item : never;
-
-/**
- * Whether a copy is stored on the device, for use offline. Other people's pay and bank details are
- * `never`; `ownOnPhones` stores a record only if its `employeeId` is the user's. A function stores
- * the copy with such fields taken out.
- */
-type Keep<Data> = 'always' | 'onPhones' | 'ownOnPhones' | 'never' | ((data: Data) => Data);
+type ItemOf<R extends Route> = ReplyOf<R> extends Page<infer Item extends object> ? Item : never;
 
 interface Snapshot<Data> {
   key: string;
@@ -59,29 +55,11 @@ function settle<Data>(reply: Promise<Data>): Promise<{ data: Data } | { error: F
   );
 }
 
-type Copier<Data> = (data: Data) => Data | undefined;
-
-function ifOwn<Data>(data: Data): Data | undefined {
-  const { employeeId } = data as { employeeId: string };
-  return employeeId === store.getState().account.profile?.employeeId ? data : undefined;
-}
-
-/** What makes the device's copy, or null if there is to be none. */
-function copier<Data>(keep: Keep<Data>): Copier<Data> | null {
-  if (typeof keep === 'function') {
-    return keep;
-  }
-  if (keep === 'ownOnPhones' && IS_PHONE_APP) {
-    return ifOwn;
-  }
-  return keep === 'always' || (keep === 'onPhones' && IS_PHONE_APP) ? data => data : null;
-}
-
 /** The live result, else the last one seen here, else the device's copy. */
 function useLastKnown<Data>(
   key: string,
   live: Live<Data>,
-  copyOf: Copier<Data> | null,
+  copyOf: (data: Data) => Data | undefined,
 ): Query<Data> {
   const { data, fulfilledTimeStamp: fetchedAt, isFetching } = live;
   const failure = live.error ? asFailure(live.error) : undefined;
@@ -95,88 +73,77 @@ function useLastKnown<Data>(
     recent ? undefined : state.offlineCopies.find(kept => kept.key === key),
   );
 
+  const makeCopy = useEffectEvent(copyOf);
   useEffect(() => {
-    if (!copyOf) {
-      return;
-    }
-    const toKeep = data === undefined ? undefined : copyOf(data);
+    const toKeep = data === undefined ? undefined : makeCopy(data);
     if (isDenied) {
       store.dispatch(copyDropped(key));
     } else if (toKeep !== undefined && fetchedAt && store.getState().account.profile) {
       store.dispatch(copyKept({ key, fetchedAt, data: toKeep }));
     }
-  }, [key, data, fetchedAt, isDenied, copyOf]);
+  }, [key, data, fetchedAt, isDenied]);
 
   const known = isDenied ? undefined : (recent ?? (copy as Snapshot<Data> | undefined));
   const refetch = async (): Promise<unknown> => live.isUninitialized || live.refetch();
   return { data: known?.data, fetchedAt: known?.fetchedAt, failure, isFetching, refetch };
 }
 
-/** A hook that reads a route. Pass `skipToken` while its input is not ready. */
-export function defineQuery<R extends Route>(
+type Hook<R extends Route, Result> = (input: RequestOf<R> | SkipToken) => Result;
+
+function defineReader<R extends Route, Data>(
+  name: string,
   route: R,
-  keep: Keep<ReplyOf<R>>,
-): (input: RequestOf<R> | SkipToken) => Query<ReplyOf<R>> {
-  const name = `${route.method} ${route.path}` as 'query';
+  copyOf: Copier<Data, RequestOf<R>>,
+): Hook<R, Query<Data>> {
+  const slot = name as 'query';
   const endpoint = api.injectEndpoints({
     endpoints: build => ({
-      [name]: build.query<unknown, object>({
+      [slot]: build.query<unknown, object>({
         queryFn: input => settle(call(route, input as RequestOf<R>)),
         providesTags: [SERVER_DATA],
       }),
     }),
-  }).endpoints[name];
-  const copyOf = copier(keep);
+  }).endpoints[slot];
 
   return function useRoute(input) {
     const live = endpoint.useQuery(input, { skip: !useContext(OnScreenContext) });
-    const data = live.currentData as ReplyOf<R> | undefined;
-    return useLastKnown(name + JSON.stringify(input), { ...live, data }, copyOf);
+    const data = live.currentData as Data | undefined;
+    return useLastKnown(name + JSON.stringify(input), { ...live, data }, reply =>
+      copyOf(reply, input as RequestOf<R>),
+    );
   };
 }
 
-const MOST_ITEMS_KEPT = 200;
+/** A hook that reads a route. Pass `skipToken` while its input is not ready. */
+export function defineQuery<R extends Route>(
+  route: R,
+  keep: Keep<ReplyOf<R>, RequestOf<R>>,
+): Hook<R, Query<ReplyOf<R>>> {
+  return defineReader(`${route.method} ${route.path}`, route, copier(keep));
+}
 
-/** A hook that reads a paged route, a page at a time. */
+/** A hook that reads a paged route, a page at a time. The device's copy is of the first page. */
 export function defineList<R extends Route>(
   route: R,
-  keep: Keep<ItemOf<R>>,
-): (input: RequestOf<R> | SkipToken) => ListQuery<ItemOf<R>> {
-  const name = `pages of ${route.path}` as 'list';
-  const endpoint = api.injectEndpoints({
-    endpoints: build => ({
-      [name]: build.infiniteQuery<Page<unknown>, object, string>({
-        infiniteQueryOptions: { initialPageParam: '', getNextPageParam: page => page.nextCursor },
-        queryFn: ({ queryArg, pageParam }) =>
-          settle(
-            call(route, { ...queryArg, cursor: pageParam || undefined } as RequestOf<R>) as Promise<
-              Page<unknown>
-            >,
-          ),
-        providesTags: [SERVER_DATA],
-      }),
-    }),
-  }).endpoints[name];
+  keep: Keep<ItemOf<R>, RequestOf<R>>,
+): Hook<R, ListQuery<ItemOf<R>>> {
+  type Reply = Page<ItemOf<R>>;
   const copyItem = copier(keep);
-  const copyOf =
-    copyItem &&
-    ((items: ItemOf<R>[]) => {
-      const copies = items.slice(0, MOST_ITEMS_KEPT).map(copyItem);
-      return copies.every(copy => copy !== undefined) ? copies : undefined;
-    });
+  const useFirstPage = defineReader<R, Reply>(
+    `first page of ${route.path}`,
+    route,
+    ({ items, nextCursor }, input) => {
+      const copies = items.map(item => copyItem(item, input));
+      return copies.every(copy => copy !== undefined) ? { items: copies, nextCursor } : undefined;
+    },
+  );
 
   return function useRoutePages(input) {
-    const live = endpoint.useInfiniteQuery(input, { skip: !useContext(OnScreenContext) });
-    const pages = live.currentData?.pages;
-    const data = useMemo(() => pages?.flatMap(page => page.items as ItemOf<R>[]), [pages]);
-    return {
-      ...useLastKnown(name + JSON.stringify(input), { ...live, data }, copyOf),
-      hasMore: live.hasNextPage,
-      loadMore() {
-        if (live.hasNextPage && !live.isFetching) {
-          live.fetchNextPage();
-        }
-      },
-    };
+    return useLaterPages(
+      JSON.stringify([input]),
+      useFirstPage(input),
+      (cursor, signal) =>
+        call(route, { ...(input as RequestOf<R>), cursor }, { signal }) as Promise<Reply>,
+    );
   };
 }

@@ -1,6 +1,7 @@
-import uuid from 'react-native-uuid';
+// The package's index would bring its hashing code into the bundle.
+import { v4 } from 'react-native-uuid/dist/v4';
 
 /** An id for a record about to be created, so that sending it twice creates one. */
 export function newId(): string {
-  return uuid.v4();
+  return v4();
 }

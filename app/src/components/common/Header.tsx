@@ -30,6 +30,7 @@ export default function Header({ title, actions, isTab }: Props): ReactElement {
         <Text
           kind="screenTitle"
           role="heading"
+          aria-level={1}
           numberOfLines={1}
           align={hasAccount ? undefined : 'center'}
         >

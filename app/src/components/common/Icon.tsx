@@ -1,5 +1,6 @@
-import Ionicons, { type IoniconsIconName } from '@react-native-vector-icons/ionicons/static';
+import type { IoniconsIconName } from '@react-native-vector-icons/ionicons/static';
 import type { ReactElement } from 'react';
+import Glyph from '../../platform/Glyph';
 import { useInk, type Ink } from './Text';
 
 export type IconName = IoniconsIconName;
@@ -12,5 +13,5 @@ interface Props {
 
 /** Decoration: whatever it stands beside carries the meaning for screen readers. */
 export default function Icon({ name, size = 20, tone }: Props): ReactElement {
-  return <Ionicons name={name} size={size} color={useInk(tone)} aria-hidden />;
+  return <Glyph name={name} size={size} color={useInk(tone)} />;
 }

@@ -1,9 +1,7 @@
 import type { ReactElement } from 'react';
 import { addMonths, type IsoMonth } from '@school-hr/core/rules/dates';
 import { formatMonth } from '@school-hr/core/rules/format';
-import IconButton from './IconButton';
-import Row from './Row';
-import Text from './Text';
+import Stepper from './Stepper';
 
 interface Props {
   month: IsoMonth;
@@ -13,21 +11,11 @@ interface Props {
 
 export default function MonthStepper({ month, max, onChange }: Props): ReactElement {
   return (
-    <Row>
-      <IconButton
-        icon="chevron-back"
-        label="Previous month"
-        onPress={() => onChange(addMonths(month, -1))}
-      />
-      <Text kind="cardTitle" align="center" aria-live="polite" grow>
-        {formatMonth(month)}
-      </Text>
-      <IconButton
-        icon="chevron-forward"
-        label="Next month"
-        disabled={max !== undefined && month >= max}
-        onPress={() => onChange(addMonths(month, 1))}
-      />
-    </Row>
+    <Stepper
+      unit="month"
+      shown={formatMonth(month)}
+      isLast={max !== undefined && month >= max}
+      onStep={step => onChange(addMonths(month, step))}
+    />
   );
 }

@@ -57,6 +57,9 @@ export default function PagedList<Item extends { id: string }>({
       refreshControl={usePullToRefresh()}
       onEndReached={list.loadMore}
       onEndReachedThreshold={2}
+      onViewableItemsChanged={({ viewableItems: [top] }) =>
+        top && list.noteRowInView?.(top.index ?? 0)
+      }
       ListHeaderComponent={
         <Stack style={!shownTable && styles.spaced}>
           {header}

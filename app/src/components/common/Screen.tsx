@@ -69,7 +69,7 @@ export default function Screen({
           ) : null}
         </View>
         {pane ? (
-          <ScrollView style={styles.pane}>
+          <ScrollView tabIndex={0} style={styles.pane}>
             <Stack gap="lg" style={styles.padded}>
               {pane}
             </Stack>

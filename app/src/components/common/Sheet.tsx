@@ -1,7 +1,8 @@
-import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
+import { useContext, type PropsWithChildren, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import SheetFrame from '../../platform/SheetFrame';
+import { OnScreenContext } from '../../services/queries';
 import { SPACE, themed } from '../../theme';
 import IconButton from './IconButton';
 import Row from './Row';
@@ -16,16 +17,19 @@ interface Props {
   onClose(): void;
 }
 
-/** Open for as long as it is rendered. */
+/** Open for as long as it is rendered and its screen is in front. */
 export default function Sheet({
   title,
   footer,
   draggable = true,
   onClose,
   children,
-}: PropsWithChildren<Props>): ReactElement {
+}: PropsWithChildren<Props>): ReactElement | null {
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
+  if (!useContext(OnScreenContext)) {
+    return null;
+  }
   return (
     <SheetFrame
       label={title}

@@ -1,11 +1,13 @@
 import { useState } from 'react';
 import { ask } from '../../platform/dialog';
+import { rememberFocus } from '../../platform/keyboard';
 import { asFailure } from '../../services/failure';
 
 /** Runs an action. One that answers with a promise is busy until it settles, and shows its failure. */
 export function usePress(action: () => unknown): { isBusy: boolean; press(): Promise<void> } {
   const [isBusy, setBusy] = useState(false);
   async function press(): Promise<void> {
+    const restoreFocus = rememberFocus();
     const outcome = action();
     if (!(outcome instanceof Promise)) {
       return;
@@ -18,6 +20,7 @@ export function usePress(action: () => unknown): { isBusy: boolean; press(): Pro
       ask({ title: failure.headline('That did not work'), message: failure.message });
     } finally {
       setBusy(false);
+      restoreFocus();
     }
   }
   return { isBusy, press };

@@ -1,10 +1,12 @@
 import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import { ask } from '../../platform/dialog';
+import { enterSubmits } from '../../platform/keyboard';
 import type { Tone } from '../../theme';
 import Button from '../common/Button';
 import ButtonRow from '../common/ButtonRow';
 import Sheet from '../common/Sheet';
+import Stack from '../common/Stack';
 import SaveFailure from './SaveFailure';
 import type { SavingForm } from './useSavingForm';
 
@@ -53,7 +55,9 @@ export default function FormSheet<Values extends FieldValues>({
   );
   return (
     <Sheet title={title} footer={footer} draggable={!form.isDirty} onClose={close}>
-      {children}
+      <Stack gap="lg" {...enterSubmits(() => form.isSaving || form.submit())}>
+        {children}
+      </Stack>
     </Sheet>
   );
 }

@@ -1,7 +1,9 @@
 import type { ReactElement } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
 import MomentInput from '../../platform/MomentInput';
-import Button from '../common/Button';
+import IconButton from '../common/IconButton';
+import Row from '../common/Row';
+import Stack from '../common/Stack';
 import Field from './Field';
 import type { FieldProps } from './useSavingForm';
 
@@ -25,16 +27,20 @@ export default function MomentField<Values extends FieldValues>({
   const { field, fieldState } = useController({ control: form.control, name });
   return (
     <Field label={label} hint={hint} error={fieldState.error?.message} boxed>
-      <MomentInput
-        mode={mode}
-        label={label}
-        value={field.value ?? ''}
-        onChange={value => field.onChange(value || null)}
-        {...limits}
-      />
-      {clearable && field.value ? (
-        <Button label="Clear" look="link" size="small" onPress={() => field.onChange(null)} />
-      ) : null}
+      <Row gap="none">
+        <Stack grow>
+          <MomentInput
+            mode={mode}
+            label={label}
+            value={field.value ?? ''}
+            onChange={value => field.onChange(value || null)}
+            {...limits}
+          />
+        </Stack>
+        {clearable && field.value ? (
+          <IconButton icon="close" label="Clear" onPress={() => field.onChange(null)} />
+        ) : null}
+      </Row>
     </Field>
   );
 }

@@ -5,9 +5,7 @@ import { leaveYearOf } from '@school-hr/core/rules/leave/years';
 import { date as dateField } from '@school-hr/core/contract/fields';
 import { useLeaveYear } from '../../services/leave';
 import { useProfile } from '../../store/profile';
-import IconButton from '../common/IconButton';
-import Row from '../common/Row';
-import Text from '../common/Text';
+import Stepper from '../common/Stepper';
 
 interface Props {
   /** Any date of the leave year; by default today. */
@@ -23,22 +21,11 @@ export default function YearStepper({ date, onChange }: Props): ReactElement | n
     return null;
   }
   const { start, end } = leaveYearOf(starts, dateField.catch(today).parse(date));
-  const moveTo = (within: IsoDate): void => onChange(leaveYearOf(starts, within).start);
   return (
-    <Row>
-      <IconButton
-        icon="chevron-back"
-        label="Previous leave year"
-        onPress={() => moveTo(addDays(start, -1))}
-      />
-      <Text kind="cardTitle" align="center" aria-live="polite" grow>
-        {formatRange(start, end)}
-      </Text>
-      <IconButton
-        icon="chevron-forward"
-        label="Next leave year"
-        onPress={() => moveTo(addDays(end, 1))}
-      />
-    </Row>
+    <Stepper
+      unit="leave year"
+      shown={formatRange(start, end)}
+      onStep={step => onChange(leaveYearOf(starts, addDays(step < 0 ? start : end, step)).start)}
+    />
   );
 }

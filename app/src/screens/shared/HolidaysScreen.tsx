@@ -6,13 +6,12 @@ import { HOLIDAY_LOOKS } from '../../components/calendar/holidayKinds';
 import HolidaySheet from '../../components/calendar/HolidaySheet';
 import Badge from '../../components/common/Badge';
 import Button from '../../components/common/Button';
-import IconButton from '../../components/common/IconButton';
 import IconDisc from '../../components/common/IconDisc';
 import ListRow from '../../components/common/ListRow';
 import PagedList from '../../components/common/PagedList';
 import Row from '../../components/common/Row';
 import Screen from '../../components/common/Screen';
-import Text from '../../components/common/Text';
+import Stepper from '../../components/common/Stepper';
 import { go, useSetParams } from '../../navigation/go';
 import { useHolidays } from '../../services/holidays';
 import { useProfile, useReach } from '../../store/profile';
@@ -63,12 +62,8 @@ export default function HolidaysScreen({ year: askedYear, branchId }: Params): R
   const header = (
     <>
       <Row gap="sm" wrap>
-        <Row gap="xs" grow>
-          <IconButton icon="chevron-back" label="Previous year" onPress={() => step(-1)} />
-          <Text kind="cardTitle" aria-live="polite">
-            {year}
-          </Text>
-          <IconButton icon="chevron-forward" label="Next year" onPress={() => step(1)} />
+        <Row grow>
+          <Stepper unit="year" shown={year} onStep={step} />
         </Row>
         {mayAdd && (
           <>

@@ -30,7 +30,7 @@ export default function SignInFrame({
             <Stack gap="lg" style={styles.column}>
               <Stack align="center" style={styles.heading}>
                 {icon ? <IconDisc icon={icon} size={64} /> : <Logo size={88} />}
-                <Text kind={icon ? 'figure' : 'hero'} role="heading" align="center">
+                <Text kind={icon ? 'figure' : 'hero'} role="heading" aria-level={1} align="center">
                   {title}
                 </Text>
                 <Text tone="quiet" align="center">
