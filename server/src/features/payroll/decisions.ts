@@ -35,14 +35,11 @@ async function choose(
   employeeId?: string,
 ): Promise<LooseEnd[]> {
   const chosen = ends.filter(({ employee }) => employee.id === (employeeId ?? employee.id));
-  if (employeeId && chosen.length === 0) {
-    await requireEmployee(work, employeeId);
-  }
-  await assertMayDecide(
-    work,
-    chosen.map(({ employee }) => employee),
-    'arrears',
-  );
+  const employees =
+    employeeId && chosen.length === 0
+      ? [await requireEmployee(work, employeeId)]
+      : chosen.map(({ employee }) => employee);
+  await assertMayDecide(work, employees, 'arrears');
   return chosen;
 }
 
