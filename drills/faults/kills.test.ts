@@ -1,7 +1,7 @@
 import { randomInt } from 'node:crypto';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { expect, test } from 'vitest';
-import { addMonths } from '@school-hr/core/rules/dates';
+import { addMonths, MINUTE_MS } from '@school-hr/core/rules/dates';
 import { installation, scratchPostgres } from '../../server/test/installation';
 
 const ROUNDS = Number(process.env.KILL_ROUNDS);
@@ -103,4 +103,5 @@ test.each(['embedded', 'PostgreSQL'])(
       `${kind}: ${employeeIds.length} employees, ${checkIns.length} check-ins and ${runs.length} payroll steps kept`,
     );
   },
+  (5 + ROUNDS) * MINUTE_MS,
 );

@@ -7,6 +7,8 @@ import { startScheduler, type Scheduler } from './jobs/scheduler';
 import type { Runtime } from './runtime';
 
 const STOP_GRACE_MS = 5000;
+// Longer than proxies keep an idle connection, so that none is closed just as it is reused.
+const KEEP_ALIVE_MS = 130_000;
 
 export interface Serving {
   scheduler: Scheduler;
@@ -24,6 +26,7 @@ export async function serve(
   await scheduler.catchUp();
 
   const server = makeServer(createApp(runtime));
+  server.keepAliveTimeout = KEEP_ALIVE_MS;
   async function stop(): Promise<void> {
     const sweep = setInterval(() => server.closeIdleConnections(), 50);
     const deadline = setTimeout(() => server.closeAllConnections(), STOP_GRACE_MS);

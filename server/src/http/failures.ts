@@ -30,13 +30,10 @@ export function answerFailures({ features, log }: Runtime): ErrorRequestHandler 
       const { constraint = '', code = '' } = error;
       return byConstraint.get(constraint) ?? BY_SQL_STATE[code] ?? BY_SQL_STATE[code.slice(0, 2)];
     }
-    if (error instanceof URIError) {
-      return UNREADABLE;
-    }
     if (error instanceof Refusal) {
       return error;
     }
-    // Express gives a status to its own refusals, such as a range beyond a file's end.
+    // Express gives a status to its own refusals, such as an address that cannot be decoded.
     const { status = 500 } = error as { status?: number };
     return status < 500 ? new Refusal(status, 'refused', 'That request cannot be met.') : undefined;
   }

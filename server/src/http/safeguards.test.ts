@@ -48,6 +48,10 @@ test.each([
   expect((await post(server, '/auth/start', body)).status).toBe(status);
 });
 
+test('an address that cannot be decoded is refused', async () => {
+  expect((await server.anonymous.try.get('/people/%E0')).status).toBe(400);
+});
+
 test('an account that passes its calls for the minute waits, and nobody else does', async () => {
   const school = await newSchool();
   const teacher = await school.hire();
