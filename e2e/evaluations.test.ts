@@ -1,41 +1,6 @@
 import { startCycle } from '../server/test/evaluations';
 import { button, choose, expect, fill, openTab, press, seen, test, WIDE } from './support/fixtures';
-
-const mark = (page, criterion, score) =>
-  page.getByRole('radiogroup', { name: criterion }).getByRole('radio', { name: String(score) });
-
-async function give(page, scores) {
-  for (const [criterion, score] of Object.entries(scores)) {
-    await mark(page, criterion, score).click();
-  }
-}
-
-test('10. criteria weighted 60 and 40, scored 4 and 5, total 4.4', async ({ school, signIn }) => {
-  await school.enter({ name: 'Meera Nair' });
-  const page = await signIn(school.admin);
-  await openTab(page, 'More');
-  await press(page, 'Evaluations');
-  await press(page, 'New cycle');
-  await fill(page, {
-    Name: 'Spring review',
-    'Criterion 1': 'Teaching',
-    'Weight 1': '60',
-    'Criterion 2': 'Conduct',
-  });
-  await press(page, 'Save');
-  await expect(seen(page, 'The weights must sum to 100')).toBeVisible();
-  await fill(page, { 'Weight 2': '40' });
-  await expect(seen(page, /must sum/)).toHaveCount(0);
-  await press(page, 'Save');
-
-  await press(page, /1 form for you to fill/);
-  await press(page, /Meera Nair/);
-  await give(page, { Teaching: 4, Conduct: 5 });
-  await expect(seen(page, '4.4')).toBeVisible();
-  await press(page, 'Submit');
-  await expect(seen(page, '1 of 1 submitted')).toBeVisible();
-  await expect(button(page, /Meera Nair.*4\.4/)).toBeVisible();
-});
+import { give } from './support/scores';
 
 test('from a self-review and “Submit and next” to the teacher’s acknowledgement', async ({
   school,

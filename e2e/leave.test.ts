@@ -6,24 +6,12 @@ import {
   expect,
   fill,
   goOffline,
-  openTab,
   press,
   seen,
   test,
   WIDE,
 } from './support/fixtures';
-
-async function typeRequest(page: Page, start: number | string, end = start) {
-  await press(page, 'Apply for leave');
-  await choose(page, 'Casual');
-  await fill(page, { 'Start date': on(start), 'End date': on(end), Reason: 'My sister’s wedding' });
-}
-
-async function openLeave(page: Page) {
-  await openTab(page, 'Leave');
-  await expect(seen(page, 'Balances for 2027')).toBeVisible();
-  return page;
-}
+import { openLeave, typeRequest } from './support/leave';
 
 async function submitOffline(page: Page, start: number, end: number) {
   await goOffline(page);
@@ -31,48 +19,6 @@ async function submitOffline(page: Page, start: number, end: number) {
   await press(page, 'Submit');
   await expect(seen(page, 'Not sent')).toBeVisible();
 }
-
-test('5. Three approved days leave a balance of 7, show as on leave and notify the teacher', async ({
-  school,
-  signIn,
-}) => {
-  const { teacher, head, daysMarked } = await withLeave(school);
-  const page = await openLeave(await signIn(teacher));
-  await expect(button(page, /^Casual 10 days left/)).toBeVisible();
-  await typeRequest(page, 8, 10);
-  await expect(seen(page, '10 → 7 days')).toBeVisible();
-  await press(page, 'Submit');
-  await expect(seen(page, 'Pending')).toBeVisible();
-
-  const office = await signIn(head);
-  await openTab(office, 'Approvals');
-  await press(office, /Kavitha Raman/);
-  await expect(seen(office, '10 → 7 days')).toBeVisible();
-  await press(office, 'Approve');
-
-  await expect(seen(page, 'Your leave for 8 Feb – 10 Feb 2027 was approved.')).toBeVisible();
-  await expect(button(page, /^Casual 7 days left/)).toBeVisible();
-  expect(await daysMarked('on_leave')).toEqual([8, 9, 10]);
-});
-
-test('6. A request that overlaps a pending one is refused, and keeps what was typed', async ({
-  school,
-  signIn,
-}) => {
-  const { teacher, apply } = await withLeave(school);
-  await apply('2027-03-03', '2027-03-05');
-  const page = await openLeave(await signIn(teacher));
-  await typeRequest(page, '2027-03-05', '2027-03-06');
-  const reply = page.waitForResponse(response => response.url().endsWith('/leave'));
-  await press(page, 'Submit');
-
-  expect((await reply).status()).toBe(409);
-  await expect(
-    seen(page, 'These dates overlap the pending leave for 3 Mar – 5 Mar 2027.'),
-  ).toBeVisible();
-  await expect(page.getByLabel('Reason')).toHaveValue('My sister’s wedding');
-  expect((await teacher.get('/leave')).items).toHaveLength(1);
-});
 
 test('the form shows days off, unpaid days and their cost, and survives a restart', async ({
   school,

@@ -1,42 +1,5 @@
 import { payrollOf } from '../server/test/payroll';
-import { button, choose, expect, fill, openTab, press, seen, test, WIDE } from './support/fixtures';
-
-test('7. a draft deducts 3,000 for two unpaid days of twenty', async ({ school, signIn }) => {
-  const payroll = payrollOf(school);
-  const teacher = await payroll.employ({ name: 'Meera Nair' });
-  await payroll.takeUnpaidLeave(teacher, '2027-02-09', '2027-02-10');
-  school.setClock('2027-02-26');
-
-  const page = await signIn(school.admin);
-  await openTab(page, 'Payroll');
-  await press(page, 'Generate draft');
-  await expect(button(page, /Meera Nair/)).toContainText(/₹27,000.00.*Leave without pay₹3,000.00/);
-  await press(page, /Meera Nair/);
-  await press(page, /^Leave without pay/);
-  await expect(seen(page, '30,000 ÷ 20 days × 2: 9 and 10 February, unpaid leave')).toBeVisible();
-});
-
-test('8. a line of a finalized run cannot be edited', async ({ school, signIn }) => {
-  const payroll = payrollOf(school);
-  await payroll.employ({ name: 'Meera Nair' });
-  const run = await payroll.draft();
-  const page = await signIn(school.admin);
-  await page.goto(`/payroll/runs/${run.id}`);
-  await press(page, /Meera Nair/);
-  await press(page, 'Edit lines');
-  await fill(page, { 'What for': 'Bonus', 'Amount (INR)': '500' });
-
-  await payroll.step(run, 'finalize');
-  await press(page, 'Save');
-  await expect(seen(page, /This run is finalized and cannot be changed/)).toBeVisible();
-  await expect(page.getByLabel('What for')).toHaveValue('Bonus');
-
-  await page.reload();
-  await press(page, /Meera Nair/);
-  await expect(seen(page, /its lines cannot be edited/)).toBeVisible();
-  await expect(button(page, 'Edit lines')).toHaveCount(0);
-  expect(await payroll.payslips(run)).toMatchObject([{ net: '30000.00' }]);
-});
+import { choose, expect, fill, openTab, press, seen, test, WIDE } from './support/fixtures';
 
 async function confirm(page, action: string) {
   await press(page, action);
