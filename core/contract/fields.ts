@@ -2,6 +2,37 @@ import * as z from 'zod';
 
 // Each input's rules and messages stand once here, for the form and the server alike.
 
+const TYPE_NAMES: Record<string, string> = {
+  string: 'one piece of text',
+  number: 'a number',
+  boolean: 'true or false',
+  array: 'a list',
+};
+
+/** For a rule with no message of its own, in place of Zod's, which are written for programmers. */
+function plainMessage(issue: z.core.$ZodRawIssue): string {
+  switch (issue.code) {
+    case 'invalid_value':
+      return `Choose one of ${issue.values.join(', ')}`;
+    case 'too_small':
+      return `Give at least ${issue.minimum}`;
+    case 'too_big':
+      return `Use at most ${issue.maximum}${issue.origin === 'string' ? ' characters' : ''}`;
+    case 'invalid_type':
+      return issue.input === undefined
+        ? 'Required'
+        : `Give ${TYPE_NAMES[issue.expected] ?? 'a set of fields'}`;
+    case 'invalid_format':
+      return issue.format === 'url' ? 'Enter a whole URL' : 'That is not in the right form';
+    default:
+      return 'That value cannot be used here';
+  }
+}
+z.config({ customError: plainMessage });
+
+/** A NUL, or half of a surrogate pair. */
+const UNSTORABLE = /[\0\ud800-\udfff]/u;
+
 export const id = z.guid('Choose one').toLowerCase();
 
 /** Free text that may be empty and may span lines. */
@@ -10,7 +41,7 @@ export function prose(maxLength: number = 2000): z.ZodString {
     .string('Required')
     .trim()
     .max(maxLength, `Use at most ${maxLength} characters`)
-    .refine(value => !value.includes('\0'), 'Contains a character that cannot be stored');
+    .refine(value => !UNSTORABLE.test(value), 'Contains a character that cannot be stored');
 }
 
 /** One required line. */
@@ -66,7 +97,7 @@ export const week = z
   .refine(days => days.some(Boolean), 'Choose at least one working day');
 
 /** A boolean in a query string. */
-export const flag = z.union([z.boolean(), z.stringbool()]);
+export const flag = z.union([z.boolean(), z.stringbool()], 'Give true or false');
 
 export const nothing = z.object({});
 export const byId = z.object({ id });

@@ -10,6 +10,7 @@ import {
 import { leaveYearOf, within } from '@school-hr/core/rules/leave/years';
 import { assertMayDecide } from '../../access/admins';
 import type { ScopedWork } from '../../access/scope';
+import { sql } from '../../db/sql';
 import { invalid, notFound } from '../../errors';
 import { audit } from '../../work/audit';
 import { createOnce } from '../../work/createOnce';
@@ -17,7 +18,7 @@ import type { Work } from '../../work/work';
 import { holdCalendar } from '../calendar';
 import { requireEmployee, type Employee } from '../people';
 import { readLedger } from './balances';
-import { insertEntries, openBooks, type Books } from './books';
+import { insertEntries, openBooks, type Books, type Entry } from './books';
 import { holdLeaveOf } from './locks';
 import { loadLeaveTypes, requireType, type StoredType } from './policy';
 
@@ -40,7 +41,7 @@ export async function adjustBalance(
   input: InputOf<typeof leaveBalanceRoutes.adjust>,
 ): Promise<Ledger> {
   const { employeeId, typeId, date = work.today, days, reason } = input;
-  await createOnce(work, 'leave_entries', input.id, async id => {
+  const entryId = await createOnce(work, 'leave_entries', input.id, async id => {
     await holdCalendar(work);
     const employee = await requireEmployee(work, employeeId, { lock: true });
     await assertMayDecide(work, [employee], 'leave balance');
@@ -60,7 +61,13 @@ export async function adjustBalance(
       after: { type: type.name, date, days, reason },
     });
   });
-  return readLedger(work, input);
+  const entry = await work.db.first<Entry>(sql`
+    select employee_id, type_id, date from leave_entries
+    where id = ${entryId} and institution_id = ${work.institution.id}`);
+  if (!entry) {
+    throw notFound('adjustment');
+  }
+  return readLedger(work, entry);
 }
 
 /**

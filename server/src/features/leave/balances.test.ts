@@ -130,6 +130,15 @@ test('the report and its file show each balance, with names kept as text', async
   expect(first).toBe("T1,'=Kavitha,Main Campus,7,3,0,1,10,0,0,0,0,0");
 });
 
+test.each([
+  ['report?date=2032-01-31', 200],
+  ['report?date=2033-01-01', 422],
+  ['report.csv?date=2099-12-31', 422],
+])('the report looks five years ahead: %s answers %i', async (path, status) => {
+  const { admin } = await newSchool();
+  expect((await admin.try.get(`/leave/${path}`)).status).toBe(status);
+});
+
 test('an opening balance sets the balance, and the same figure never gives leave back', async () => {
   const { admin, take, ledger } = await setUp();
   const open = (days: number) =>

@@ -1,20 +1,28 @@
 import type { Download, Page } from '@school-hr/core/contract/fields';
 import type { BalancesRow, leaveBalanceRoutes } from '@school-hr/core/contract/leaveBalances';
 import type { InputOf } from '@school-hr/core/contract/route';
+import { daysBetween } from '@school-hr/core/rules/dates';
 import { leaveYearOf } from '@school-hr/core/rules/leave/years';
 import { usersInView, type ScopedWork } from '../../access/scope';
 import { fetchPage, mapPage } from '../../db/paging';
 import { andMatches } from '../../db/search';
 import { sql } from '../../db/sql';
+import { invalid } from '../../errors';
 import { csvFile, type Cell } from '../../files/tables';
 import { EMPLOYEES, findEmployees } from '../people';
 import { balancesOf } from './balances';
 import { loadLeaveTypes, loadYearStarts } from './policy';
 
+// A balance is carried through every year up to its date, which for a whole staff adds up.
+const MOST_YEARS_AHEAD = 5;
+
 export async function balancesReport(
   work: ScopedWork,
   { date = work.today, branchId, q, ...paging }: InputOf<typeof leaveBalanceRoutes.report>,
 ): Promise<Page<BalancesRow>> {
+  if (daysBetween(work.today, date) > MOST_YEARS_AHEAD * 366) {
+    throw invalid('date', `The report looks at most ${MOST_YEARS_AHEAD} years ahead.`);
+  }
   const year = leaveYearOf(await loadYearStarts(work), date);
   const page = await fetchPage<Omit<BalancesRow, 'balances'>>(
     work.db,
