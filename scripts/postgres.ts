@@ -10,6 +10,8 @@ const NOBODY = 65534;
 
 export interface ThrowawayPostgres {
   url: string;
+  /** The folder that holds its data. */
+  cluster: string;
   start(): void;
   /** `immediate` is a crash: the next start has to replay the log. */
   stop(mode?: 'fast' | 'immediate'): void;
@@ -47,6 +49,7 @@ export async function startPostgres(): Promise<ThrowawayPostgres> {
   start();
   return {
     url: `postgres://postgres@127.0.0.1:${port}/postgres`,
+    cluster: join(folder, 'cluster'),
     start,
     stop,
     remove() {
