@@ -121,3 +121,11 @@ test('every change writes an audit row', async () => {
     { action: 'employee.deleted' },
   ]);
 });
+
+test('sending a record back as it was read leaves a rise to come alone', async () => {
+  const { id } = await school.enter();
+  await admin.post(`/people/${id}/salaries`, { from: '2027-03-01', grossMonthly: '36000' });
+  await admin.patch(`/people/${id}`, await admin.get(`/people/${id}`));
+  school.setClock('2027-03-01');
+  expect((await admin.get(`/people/${id}`)).grossMonthly).toBe('36000.00');
+});

@@ -1,4 +1,4 @@
-import { FOREVER, type IsoDate } from '@school-hr/core/rules/dates';
+import { FOREVER, later, type IsoDate } from '@school-hr/core/rules/dates';
 import { groupBy } from '@school-hr/core/rules/grouping';
 import type { Money } from '@school-hr/core/rules/money';
 import { inForce, type Dated } from '@school-hr/core/rules/timeline';
@@ -75,8 +75,11 @@ export async function correctLastSalary(
   gross: Money,
 ): Promise<void> {
   const employeeId = employee.id;
-  const last = inForce((await salariesOf(work, [employeeId])).get(employeeId) ?? [], FOREVER);
-  if (last.gross === gross) {
+  const history = (await salariesOf(work, [employeeId])).get(employeeId) ?? [];
+  const last = inForce(history, FOREVER);
+  // A record sent back as it was read holds today's salary, which must not undo a rise to come.
+  const shown = inForce(history, later(work.today, employee.joinDate));
+  if (gross === last.gross || gross === shown.gross) {
     return;
   }
   await assertMayDecide(work, [employee], 'salary');
