@@ -171,3 +171,18 @@ test('payroll is told of the uncovered half of a day, and of each undecided day 
     { kind: 'correction', date: '2027-02-03' },
   ]);
 });
+
+test('a branch’s back-dated start time judges lateness again from that date', async () => {
+  const school = await newSchool();
+  const teacher = await school.hire();
+  for (const date of ['2027-02-01', '2027-02-02']) {
+    school.setClock(`${date} 09:30`);
+    await teacher.checkIn();
+  }
+  await school.advanceTo('2027-02-03');
+  await school.admin.patch(`/branches/${school.branch.id}`, {
+    workStart: '09:30',
+    from: '2027-02-02',
+  });
+  expect(await february(school, teacher)).toEqual({ 1: 'late', 2: 'present' });
+});

@@ -18,6 +18,9 @@ import { createOnce } from '../../work/createOnce';
 import type { Work } from '../../work/work';
 import { changeCalendar, loadCalendar } from './calendar';
 
+/** A check-in is judged against the fence once, so these change no recorded day. */
+const FENCE_FIELDS = ['lat', 'lng', 'radiusM'];
+
 function present(work: Work, calendar: Calendar, id: string, name: string): Branch {
   return { ...termsOn(calendar, id, work.today), id, name, institutionId: work.institution.id };
 }
@@ -93,7 +96,8 @@ export async function editBranch(
     await storeTerms(work, id, changeFrom(timeline, from, change));
     const { before } = edited(replaced, change);
     audit(work, { action: 'branch.edited', recordId: id, before, after: { ...change, from } });
-    return change.week || change.weekdayOffs ? { branchId: id, start: from, end: FOREVER } : null;
+    const movesOnlyTheFence = Object.keys(change).every(field => FENCE_FIELDS.includes(field));
+    return movesOnlyTheFence ? null : { branchId: id, start: from, end: FOREVER };
   });
   return readBranch(work, id);
 }
