@@ -35,11 +35,12 @@ async function recountAfter(work: Work, cause: string, affected: Sql): Promise<v
       after: { days, unpaidDays },
     });
     if (state === 'approved') {
+      const cost = unpaidDays > 0 ? `, and costs ${plural(unpaidDays, 'day')} of pay` : '';
       notify(work, {
         userIds: [userId],
         kind: 'leave_changed',
         refId: id,
-        text: `${cause}, so your ${inWords(request)} now counts as ${plural(days, 'day')}.`,
+        text: `${cause}, so your ${inWords(request)} now counts as ${plural(days, 'day')}${cost}.`,
       });
     }
   }

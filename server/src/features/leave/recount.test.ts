@@ -56,6 +56,14 @@ test('a vacation charges no paid leave, but stays unpaid inside unpaid leave', a
   expect((await balance()).remaining).toBe(9);
 });
 
+test('word of a vacation that covers unpaid leave says that the days still cost pay', async () => {
+  const { take, declare, unpaid, teacher } = await setUp();
+  await take(8, 12, { typeId: unpaid.id });
+  await declare(8, 19, 'vacation');
+  const [{ text }] = await newsFor(teacher, 'leave_changed');
+  expect(text).toContain('now counts as 0 days, and costs 5 days of pay.');
+});
+
 test('each date is charged to its own leave year', async () => {
   const { take, apply, approve, declare, balance, teacher } = await setUp();
   await declare('2027-01-01');
