@@ -52,7 +52,9 @@ test('an Admin finds, edits, invites, deactivates and deletes an employee', asyn
   await expect.poll(() => server.mails.at(-1).to).toBe(email);
   await press(page, 'Deactivate');
   await page.getByRole('dialog').getByRole('button', { name: 'Deactivate' }).click();
-  await expect(button(page, 'Reactivate')).toBeVisible();
+  await press(page, 'Reactivate');
+  await page.getByRole('dialog').getByRole('button', { name: 'Reactivate' }).click();
+  await expect(button(page, 'Deactivate')).toBeVisible();
   await press(page, 'Delete');
   await page.getByRole('dialog').getByRole('button', { name: 'Delete' }).click();
   await expect(page.getByRole('radio', { name: 'Inactive 0' })).toBeVisible();

@@ -110,7 +110,9 @@ export const peopleRoutes = {
       id,
       from: date
         .optional()
-        .describe('When a new branch, week, start or exemption begins; default today'),
+        .describe(
+          'When a new branch, week, start, exemption or a leaver’s return begins; default today',
+        ),
       salaryFrom: date
         .optional()
         .describe('When grossMonthly begins; without it the last entry is corrected'),

@@ -16,6 +16,7 @@ const datedPosting = z.object({
   week: week.nullable(),
   workStart: z.string().nullable(),
   checkInRequired: z.boolean(),
+  onBreak: z.boolean(),
 });
 export type DatedPosting = z.infer<typeof datedPosting>;
 

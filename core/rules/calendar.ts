@@ -41,6 +41,8 @@ export interface Posting extends Dated {
   week: Week | null;
   workStart: ClockTime | null;
   checkInRequired: boolean;
+  /** Between leaving and coming back, and so not employed. */
+  onBreak?: boolean;
 }
 
 export interface WorkDay {

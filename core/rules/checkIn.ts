@@ -10,12 +10,21 @@ export interface Expectation {
   firstHalfOnLeave: boolean;
 }
 
+function dayLength({ workStart, workEnd }: Expectation['terms']): number {
+  return workEnd ? minutesOf(workEnd) - minutesOf(workStart) : USUAL_DAY_MIN;
+}
+
+export function isAfterHours(
+  time: ClockTime,
+  { terms, ownStart }: Pick<Expectation, 'terms' | 'ownStart'>,
+): boolean {
+  return minutesOf(time) >= minutesOf(ownStart ?? terms.workStart) + dayLength(terms);
+}
+
 export function punctuality(arrival: ClockTime, expectation: Expectation): 'present' | 'late' {
   const { terms, ownStart, firstHalfOnLeave } = expectation;
-  const dayLength = terms.workEnd
-    ? minutesOf(terms.workEnd) - minutesOf(terms.workStart)
-    : USUAL_DAY_MIN;
-  const dueAt = minutesOf(ownStart ?? terms.workStart) + (firstHalfOnLeave ? dayLength / 2 : 0);
+  const dueAt =
+    minutesOf(ownStart ?? terms.workStart) + (firstHalfOnLeave ? dayLength(terms) / 2 : 0);
   return minutesOf(arrival) > dueAt + terms.graceMin ? 'late' : 'present';
 }
 

@@ -43,6 +43,7 @@ create table users (
   -- The last date on which the user is active.
   active_until date not null default '9999-12-31',
   first_sign_in_on date,
+  first_sign_in_time text,
   foreign key (institution_id, branch_id) references branches (institution_id, id),
   check (branch_id is not null or role = 'admin')
 );

@@ -25,6 +25,8 @@ create table postings (
   week real[] check (cardinality(week) = 7 and week <@ '{0,0.5,1}'),
   work_start text,
   check_in_required boolean not null,
+  -- Between leaving and coming back, and so not employed.
+  on_break boolean not null default false,
   primary key (employee_id, starts_on),
   foreign key (institution_id, branch_id) references branches (institution_id, id)
 );

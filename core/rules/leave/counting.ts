@@ -1,5 +1,6 @@
 import { workDay, type Calendar, type Posting } from '../calendar';
-import { datesBetween, FOREVER, type IsoDate } from '../dates';
+import { datesBetween, type IsoDate } from '../dates';
+import { isEmployedOn } from '../employment';
 import { inForce } from '../timeline';
 
 export type Half = 'first' | 'second';
@@ -33,7 +34,7 @@ const HALVES: Half[] = ['first', 'second'];
 /** Each date of a request. Unpaid leave also charges its vacation days, which would else be paid. */
 export function countDates(
   calendar: Calendar,
-  { joinDate, exitDate, postings }: Worker,
+  worker: Worker,
   span: Span,
   type: { paid: boolean },
 ): LeaveDate[] {
@@ -41,10 +42,10 @@ export function countDates(
     HALVES.slice(0, share * 2).filter(half => half === (span.half ?? half));
 
   return datesBetween(span.start, span.end).map(date => {
-    if (date < joinDate || date > (exitDate ?? FOREVER)) {
+    if (!isEmployedOn(worker, worker.postings, date)) {
       return { date, days: 0, halves: [], off: 'Not employed' };
     }
-    const { due, share, name } = workDay(calendar, inForce(postings, date), date);
+    const { due, share, name } = workDay(calendar, inForce(worker.postings, date), date);
     return {
       date,
       days: askedOf(due).length / 2,

@@ -16,6 +16,7 @@ import {
   type DayAway,
   type UnpaidDay,
 } from './unpaidDays';
+import { dayNumber } from './wording';
 
 /** The institution's settings. They have no dates, so a finalized run keeps its own copy. */
 export interface PayPolicy {
@@ -98,8 +99,8 @@ export function calculatePay(terms: MonthTerms, inputs: PayInputs): Pay {
   const paidDays = countDays(periods) - lopDays;
   const closing = periods.at(-1);
   const monthlySalary = closing?.salary ?? ZERO;
-  const isWholeMonth =
-    periods[0]?.start === terms.payMonth.first && closing?.end === terms.payMonth.last;
+  const datesEmployed = periods.reduce((count, { workDays }) => count + workDays.length, 0);
+  const isWholeMonth = datesEmployed === dayNumber(terms.payMonth.last);
   const workingDays = Math.max(countDays(periods), isWholeMonth ? 0 : (closing?.divisor ?? 0));
 
   const own: PayLine[] = [];

@@ -16,7 +16,7 @@ import { dayNumber } from './wording';
 export interface Employment {
   joinDate: IsoDate;
   exitDate: IsoDate | null;
-  postings: readonly Pick<Posting, 'startsOn' | 'branchId' | 'week'>[];
+  postings: readonly Pick<Posting, 'startsOn' | 'branchId' | 'week' | 'onBreak'>[];
   salaries: readonly (Dated & { gross: Money })[];
 }
 
@@ -105,10 +105,17 @@ export function periodsOf(month: PayMonth, employment: Employment): Period[] {
 
   const periods: Period[] = [];
   [...cuts].sort().forEach((start, index, starts) => {
+    if (inForce(postings, start).onBreak) {
+      return;
+    }
     const next = starts[index + 1];
     const period = periodOf(month, employment, start, next ? addDays(next, -1) : last);
     const previous = periods.at(-1);
-    if (previous?.salary === period.salary && previous.divisor === period.divisor) {
+    if (
+      previous?.salary === period.salary &&
+      previous.divisor === period.divisor &&
+      previous.end === addDays(start, -1)
+    ) {
       previous.end = period.end;
       previous.days += period.days;
       previous.workDays = [...previous.workDays, ...period.workDays];

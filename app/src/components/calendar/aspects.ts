@@ -74,3 +74,11 @@ export const POSTING_ASPECTS = {
     describe: posting => (posting.checkInRequired ? 'Required' : 'Not required'),
   },
 } satisfies Record<string, Aspect<DatedPosting>>;
+
+/** Shown for someone who has left and come back. Deactivate and Reactivate change it. */
+export const SERVICE_ASPECT: Aspect<DatedPosting> = {
+  title: 'Service',
+  icon: 'briefcase-outline',
+  fields: ['onBreak'],
+  describe: posting => (posting.onBreak ? 'Not employed' : 'Employed'),
+};

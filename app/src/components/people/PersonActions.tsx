@@ -1,13 +1,13 @@
 import { useState, type ReactElement } from 'react';
 import type { Person } from '@school-hr/core/contract/people';
 import { showBanner } from '../../platform/banner';
-import { ask } from '../../platform/dialog';
-import { editPerson, invite, removePerson } from '../../services/people';
+import { invite, removePerson } from '../../services/people';
 import Button from '../common/Button';
 import ButtonRow from '../common/ButtonRow';
 import DeleteButton from '../common/DeleteButton';
 import DeactivateSheet from './DeactivateSheet';
 import PersonSheet from './PersonSheet';
+import ReactivateSheet from './ReactivateSheet';
 
 export default function PersonActions({
   person,
@@ -16,19 +16,13 @@ export default function PersonActions({
   person: Person;
   onDeleted(): void;
 }): ReactElement {
-  const [sheet, setSheet] = useState<'edit' | 'deactivate'>();
+  const [sheet, setSheet] = useState<'edit' | 'deactivate' | 'reactivate'>();
   const { id, name, email } = person;
   const closeSheet = (): void => setSheet(undefined);
 
   async function sendInvitation(): Promise<void> {
     await invite({ employeeId: id });
     showBanner({ title: `Invitation sent to ${email}` });
-  }
-  async function reactivate(): Promise<void> {
-    const message = 'The exit date is removed, so the days since then count as employed and paid.';
-    if (await ask({ title: `Reactivate ${name}?`, message, action: 'Reactivate' })) {
-      await editPerson({ id, exitDate: null });
-    }
   }
 
   return (
@@ -45,7 +39,7 @@ export default function PersonActions({
           <Button label="Invite" icon="mail-outline" look="tinted" onPress={sendInvitation} />
         )}
         {person.exitDate ? (
-          <Button label="Reactivate" look="plain" onPress={reactivate} />
+          <Button label="Reactivate" look="plain" onPress={() => setSheet('reactivate')} />
         ) : (
           <Button label="Deactivate" look="plain" onPress={() => setSheet('deactivate')} />
         )}
@@ -57,6 +51,7 @@ export default function PersonActions({
       </ButtonRow>
       {sheet === 'edit' && <PersonSheet person={person} onClose={closeSheet} />}
       {sheet === 'deactivate' && <DeactivateSheet person={person} onClose={closeSheet} />}
+      {sheet === 'reactivate' && <ReactivateSheet person={person} onClose={closeSheet} />}
     </>
   );
 }

@@ -44,6 +44,7 @@ export default function PersonSheet({
     save: values => savePerson(id, person, values).then(onClose),
   });
   const changed = person ? form.formState.dirtyFields : {};
+  const isReturning = person?.status === 'inactive' && form.watch('status') === 'active';
 
   return (
     <FormSheet title={person ? 'Edit employee' : 'Add employee'} form={form} onClose={onClose}>
@@ -75,7 +76,7 @@ export default function PersonSheet({
       </Columns>
       {grantsRoles && <ChoiceField form={form} name="role" label="Role" options={ROLES} />}
       <BranchField form={form} name="branchId" />
-      {(changed.branchId || changed.checkInRequired) && (
+      {(changed.branchId || changed.checkInRequired) && !isReturning && (
         <MomentField
           form={form}
           name="from"
@@ -111,6 +112,7 @@ export default function PersonSheet({
           hint="Their last paid day. Today, if left empty."
         />
       )}
+      {isReturning && <MomentField form={form} name="from" label="First day back" />}
     </FormSheet>
   );
 }

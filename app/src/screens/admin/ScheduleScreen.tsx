@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import type { DatedPosting } from '@school-hr/core/contract/schedules';
 import { monthOf } from '@school-hr/core/rules/dates';
-import { POSTING_ASPECTS, type Aspect } from '../../components/calendar/aspects';
+import { POSTING_ASPECTS, SERVICE_ASPECT, type Aspect } from '../../components/calendar/aspects';
 import DatedSettings from '../../components/calendar/DatedSettings';
 import PostingSheet from '../../components/calendar/PostingSheet';
 import WorkingMonthCard from '../../components/calendar/WorkingMonthCard';
@@ -30,6 +30,7 @@ export default function ScheduleScreen({
 
   /** A transfer needs somewhere to go, and nobody checks in without the app. */
   const hasChoice = (candidate: Aspect<DatedPosting>): boolean =>
+    candidate !== SERVICE_ASPECT &&
     (candidate !== POSTING_ASPECTS.branch || branches.length > 1) &&
     (candidate !== POSTING_ASPECTS.checkIn || Boolean(person?.email));
 
@@ -42,7 +43,10 @@ export default function ScheduleScreen({
             {!mayEdit && <Callout text="You cannot change this schedule. Ask an Admin." />}
             <DatedSettings
               timeline={timeline}
-              aspects={Object.values(POSTING_ASPECTS)}
+              aspects={[
+                ...Object.values(POSTING_ASPECTS),
+                ...(timeline.some(posting => posting.onBreak) ? [SERVICE_ASPECT] : []),
+              ]}
               mayEdit={candidate => mayEdit && hasChoice(candidate)}
               onEdit={setAspect}
               save={change => editPerson({ ...change, id })}

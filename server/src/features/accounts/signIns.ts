@@ -25,7 +25,7 @@ async function findActiveUser(
   db: Queryable,
   by: { email?: string; authSubject?: string },
   now: Date,
-): Promise<{ authSubject: string; today: string } | undefined> {
+): Promise<{ authSubject: string; today: string; time: string } | undefined> {
   const user = await db.first<{ authSubject: string; activeUntil: string; timezone: string }>(sql`
     select u.auth_subject, u.active_until, i.timezone
     from users u join institutions i on i.id = u.institution_id
@@ -33,8 +33,8 @@ async function findActiveUser(
   if (!user) {
     return undefined;
   }
-  const today = wallClock(now, user.timezone).date;
-  return user.activeUntil >= today ? { authSubject: user.authSubject, today } : undefined;
+  const { date: today, time } = wallClock(now, user.timezone);
+  return user.activeUntil >= today ? { authSubject: user.authSubject, today, time } : undefined;
 }
 
 async function storeToken(db: Queryable, signInId: string, hash: string, now: Date): Promise<void> {
@@ -57,7 +57,7 @@ export function beginSignIn(
     const user = await findActiveUser(db, { email }, now);
     if (user) {
       await db.run(sql`
-        update users set first_sign_in_on = ${user.today}
+        update users set first_sign_in_on = ${user.today}, first_sign_in_time = ${user.time}
         where email = ${email} and first_sign_in_on is null`);
     }
     await db.run(sql`

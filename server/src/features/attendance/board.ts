@@ -20,7 +20,7 @@ import type { RecordRow } from './records';
 const STANDING_BY_RECORD = sql`case a.status when 'holiday' then 'off' else a.status end`;
 
 async function standingByPosting(work: Work): Promise<Sql> {
-  return sql`case when ${dueOn(await loadCalendar(work), work.today)} = 0 then 'off'
+  return sql`case when p.on_break or ${dueOn(await loadCalendar(work), work.today)} = 0 then 'off'
     when p.check_in_required then 'absent' else 'exempt' end`;
 }
 

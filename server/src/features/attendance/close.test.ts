@@ -137,3 +137,12 @@ test('absences from before a first sign-in are held, and stay held after it', as
     { date: '2027-02-01' },
   ]);
 });
+
+test('a first sign-in after hours comes too late for that day, whose absence is held', async () => {
+  const school = await newSchool();
+  const teacher = await school.enter();
+  school.setClock('2027-02-01 17:00');
+  await teacher.get('/me');
+  await school.advanceTo('2027-02-03');
+  expect(await february(school, teacher)).toEqual({ 1: 'held', 2: 'absent' });
+});

@@ -24,7 +24,7 @@ function assertCorrectable({ today, time }: Work, day: Day, request: Request): v
     throw invalid('date', 'A day that has not come cannot be corrected.');
   }
   if (!day.isEmployed) {
-    throw invalid('date', 'That date is before you joined.');
+    throw invalid('date', 'You were not employed on that date.');
   }
   for (const field of ['checkInTime', 'checkOutTime'] as const) {
     if (day.date === today && (request[field] ?? '') > time) {

@@ -5,6 +5,7 @@ import {
   type Week,
   type WorkDay,
 } from '@school-hr/core/rules/calendar';
+import { isAfterHours } from '@school-hr/core/rules/checkIn';
 import type { ClockTime, IsoDate } from '@school-hr/core/rules/dates';
 import type { DayFacts } from '@school-hr/core/rules/dayStatus';
 import { sql, type Sql } from '../../db/sql';
@@ -37,6 +38,8 @@ interface DayRow extends RecordRow, Pick<Day, 'userId' | 'isEmployed' | 'checkIn
   leaveHalves: string[];
   isClosed: boolean;
   isInDoubt: boolean;
+  /** Only on the date of the first sign-in. */
+  firstSignInTime: ClockTime | null;
 }
 
 export function lastClosed({ institution }: Work): Sql {
@@ -52,13 +55,14 @@ export async function loadDays(work: Work, wanted: Sql): Promise<Day[]> {
     from (${wanted}) as d (employee_id, date)
       cross join lateral (
         select e.user_id, p.branch_id as posted_to, p.week, p.work_start as own_start,
-          d.date between e.join_date and coalesce(e.exit_date, d.date) as is_employed,
+          d.date between e.join_date and coalesce(e.exit_date, d.date) and not p.on_break as is_employed,
           p.check_in_required and d.date <= u.active_until as check_in_required,
           coalesce(d.date <= ${lastClosed(work)}, false) and d.date > e.entered_on as is_closed,
           coalesce(d.date < u.first_sign_in_on, true) or exists (
             select from closed_days
             where institution_id = e.institution_id and date = d.date and branch_id = p.branch_id and held
           ) as is_in_doubt,
+          case when d.date = u.first_sign_in_on then u.first_sign_in_time end as first_sign_in_time,
           array(select half from leave_days where employee_id = e.id and date = d.date) as leave_halves
         from ${EMPLOYEES} join postings p on p.employee_id = e.id
         where e.id = d.employee_id and d.date between p.starts_on and p.ends_on offset 0
@@ -69,22 +73,25 @@ export async function loadDays(work: Work, wanted: Sql): Promise<Day[]> {
     order by d.date`);
 
   return rows.map(row => {
-    const { forDate: date, postedTo: branchId, isEmployed } = row;
+    const { forDate: date, postedTo: branchId, isEmployed, ownStart, firstSignInTime } = row;
+    const terms = termsOn(calendar, branchId, date);
     const time = showTime(work, row.checkIn);
     return {
       employeeId: row.forEmployee,
       userId: row.userId,
       date,
       branchId,
-      terms: termsOn(calendar, branchId, date),
+      terms,
       workDay: workDay(calendar, { branchId, week: row.week }, date),
-      ownStart: row.ownStart,
+      ownStart,
       isEmployed,
       checkInRequired: row.checkInRequired,
       leaveDays: isEmployed ? row.leaveHalves.length / 2 : 0,
       firstHalfOnLeave: row.leaveHalves.includes('first'),
       isClosed: row.isClosed,
-      isInDoubt: row.isInDoubt,
+      isInDoubt:
+        row.isInDoubt ||
+        (firstSignInTime !== null && isAfterHours(firstSignInTime, { terms, ownStart })),
       arrival: time ? { time, wasOutside: row.judgedStatus === 'outside' } : null,
       ruling: row.ruling,
       ruledInTime: showTime(work, row.ruledIn),

@@ -3,8 +3,9 @@ import type { Download, Page } from '@school-hr/core/contract/fields';
 import type { registerRoutes, RegisterRow } from '@school-hr/core/contract/register';
 import type { InputOf } from '@school-hr/core/contract/route';
 import { workDay, type WorkDay } from '@school-hr/core/rules/calendar';
-import { datesIn, FOREVER, type IsoDate } from '@school-hr/core/rules/dates';
+import { datesIn, type IsoDate } from '@school-hr/core/rules/dates';
 import { stateOf } from '@school-hr/core/rules/dayStatus';
+import { isEmployedOn } from '@school-hr/core/rules/employment';
 import { inForce } from '@school-hr/core/rules/timeline';
 import { loadMayDecide } from '../../access/mayDecide';
 import { usersInView, type ScopedWork } from '../../access/scope';
@@ -62,7 +63,7 @@ export async function listRegister(
   return mapPage(page, ({ month: { recorded, totals }, ...employee }) => {
     const states = dates.map(date =>
       stateOf(recorded?.[date], {
-        isEmployed: employee.joinDate <= date && date <= (employee.exitDate ?? FOREVER),
+        isEmployed: isEmployedOn(employee, postings.get(employee.id) ?? [], date),
         workDay: workDayOf(employee.id, date),
       }),
     );

@@ -4,6 +4,7 @@ import type { IsoDate } from '@school-hr/core/rules/dates';
 import { groupBy } from '@school-hr/core/rules/grouping';
 import { sql } from '../../db/sql';
 import { DomainEvent } from '../../work/events';
+import { shareInstitution } from '../../work/locks';
 import type { Work } from '../../work/work';
 
 export interface CalendarChange {
@@ -40,10 +41,7 @@ export async function loadCalendar({ db, institution }: Work): Promise<Calendar>
  * have to put right. Call it before taking any other lock, as `changeCalendar` does.
  */
 export async function holdCalendar(work: Work): Promise<Calendar> {
-  const { calendarRevision } = await work.db.one<{ calendarRevision: string }>(
-    sql`select calendar_revision from institutions where id = ${work.institution.id} for share`,
-  );
-  work.institution.calendarRevision = calendarRevision;
+  await shareInstitution(work);
   return loadCalendar(work);
 }
 

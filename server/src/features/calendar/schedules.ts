@@ -56,7 +56,8 @@ export async function readPostings(
   return {
     mayEdit: mayDecide(employee),
     timeline: await work.db.all(sql`
-      select p.starts_on, p.branch_id, b.name as branch_name, p.week, p.work_start, p.check_in_required
+      select p.starts_on, p.branch_id, b.name as branch_name, p.week, p.work_start,
+        p.check_in_required, p.on_break
       from postings p join branches b on b.id = p.branch_id
       where p.employee_id = ${id} order by p.starts_on`),
   };

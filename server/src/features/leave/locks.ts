@@ -11,7 +11,3 @@ export async function holdLeaveOf(work: Work, employeeIds: readonly string[]): P
     sql`select from employees where id = any(${employeeIds}) order by id for no key update`,
   );
 }
-
-export async function holdAllLeave({ db, institution }: Work): Promise<void> {
-  await db.run(sql`select from institutions where id = ${institution.id} for no key update`);
-}

@@ -15,8 +15,8 @@ import { rowsOf, sql, when } from '../../db/sql';
 import { conflict, notFound } from '../../errors';
 import { audit, edited } from '../../work/audit';
 import { createOnce } from '../../work/createOnce';
+import { holdInstitution } from '../../work/locks';
 import type { Work } from '../../work/work';
-import { holdAllLeave } from './locks';
 import { loadLeaveTypes, requireType, TYPE_COLUMNS, TYPE_ORDER, type StoredType } from './policy';
 import { readLeaveYear } from './year';
 
@@ -84,7 +84,7 @@ export async function addStarterTypes(work: Work): Promise<void> {
 
 export async function addType(work: Work, { id: clientId, ...type }: NewType): Promise<LeaveType> {
   const typeId = await createOnce(work, 'leave_types', clientId, async id => {
-    await holdAllLeave(work);
+    await holdInstitution(work);
     await work.db.run(sql`
       delete from leave_types t
       where t.institution_id = ${work.institution.id} and lower(t.name) = lower(${type.name})
@@ -102,7 +102,7 @@ export async function editType(
   work: Work,
   { id, from = 'this_year', ...wanted }: InputOf<typeof leaveTypeRoutes.edit>,
 ): Promise<LeaveType> {
-  await holdAllLeave(work);
+  await holdInstitution(work);
   const type = await requireType(work, id);
   const { current, next } = await readLeaveYear(work);
   const year = from === 'this_year' ? current : next;
@@ -129,7 +129,7 @@ export async function editType(
 }
 
 export async function removeType(work: Work, id: string): Promise<void> {
-  await holdAllLeave(work);
+  await holdInstitution(work);
   const { name, inUse } = await readType(work, id);
   if (inUse) {
     throw conflict('This type has been used. Archive it instead.');

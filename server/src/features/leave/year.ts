@@ -4,8 +4,8 @@ import { leaveYearOf, yearAfter } from '@school-hr/core/rules/leave/years';
 import { changeFrom, inForce } from '@school-hr/core/rules/timeline';
 import { rowsOf, sql } from '../../db/sql';
 import { audit } from '../../work/audit';
+import { holdInstitution } from '../../work/locks';
 import type { Work } from '../../work/work';
-import { holdAllLeave } from './locks';
 import { loadYearStarts } from './policy';
 
 export async function readLeaveYear(work: Work): Promise<LeaveYearSetting> {
@@ -22,7 +22,7 @@ export async function readLeaveYear(work: Work): Promise<LeaveYearSetting> {
 /** Once a past year has leave in it, the years so far stay as they are and a short one follows. */
 export async function setLeaveYear(work: Work, month: number): Promise<LeaveYearSetting> {
   const { db, institution } = work;
-  await holdAllLeave(work);
+  await holdInstitution(work);
   const setting = await readLeaveYear(work);
   if (setting.startMonth === month) {
     return setting;

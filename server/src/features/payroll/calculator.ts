@@ -34,7 +34,8 @@ async function takenThisYear(
   const year = financialYearOf(month, policy.financialYearStart);
   const rows = await work.db.all<{ employeeId: string; ruleId: string; amount: Money }>(sql`
     select employee_id, rule_id, sum(amount) as amount from yearly_instalments
-    where institution_id = ${work.institution.id} and month >= ${year.first} and month < ${month}
+    where institution_id = ${work.institution.id} and month between ${year.first} and ${year.last}
+      and month <> ${month}
       and employee_id in (select unnest(${employeeIds}::uuid[]))
     group by employee_id, rule_id`);
   const taken = new Map<string, Record<string, Money>>();
@@ -69,10 +70,6 @@ export async function loadCalculator(
     calculate(payee) {
       const { employeeId } = payee;
       const arrears = arrearsDue(unsettled.get(employeeId) ?? []);
-      const movement = movementOf(payee, basis.month);
-      if (movement === 'former' && netOf(arrears) <= 0) {
-        return [];
-      }
       const pay = calculatePay(inputs.terms, {
         arrears,
         advances: advances.get(employeeId),
@@ -80,7 +77,10 @@ export async function loadCalculator(
         manual: manual?.get(employeeId),
         ...inputs.of(payee),
       });
-      return [{ payee, pay, movement }];
+      if (pay.lines.some(line => line.kind === 'salary')) {
+        return [{ payee, pay, movement: movementOf(payee, basis.month) }];
+      }
+      return netOf(arrears) > 0 ? [{ payee, pay, movement: 'former' }] : [];
     },
   };
 }

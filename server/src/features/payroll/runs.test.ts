@@ -199,3 +199,9 @@ test('a yearly amount spreads what is left, without arrears, and starts again ea
     4500, 4500, 1000,
   ]);
 });
+
+test('a yearly amount is taken once when months are finalized out of order', async () => {
+  await school.addRule({ type: 'yearly', amount: '12000' }, { firstMonth: '2027-11' });
+  expect((await school.close('2027-12')).totals.otherDeductions).toBe('12000.00');
+  expect((await school.close('2027-11')).totals.otherDeductions).toBe('0.00');
+});

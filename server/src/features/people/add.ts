@@ -113,6 +113,7 @@ export async function addPeople(work: ScopedWork, people: readonly NewPerson[]):
             week,
             workStart,
             checkInRequired: Boolean(email) && checkInRequired,
+            onBreak: false,
           },
         ],
       }),

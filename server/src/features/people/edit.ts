@@ -1,18 +1,24 @@
 import type { peopleRoutes } from '@school-hr/core/contract/people';
 import type { InputOf } from '@school-hr/core/contract/route';
 import { differences, isEmpty } from '@school-hr/core/rules/changes';
-import { earlier } from '@school-hr/core/rules/dates';
-import { changeTenure } from '@school-hr/core/rules/employment';
+import { earlier, type IsoDate } from '@school-hr/core/rules/dates';
+import {
+  breakInService,
+  changeTenure,
+  type BreakInService,
+} from '@school-hr/core/rules/employment';
 import { assertAnAdminRemains } from '../../access/admins';
 import { scoped, type ScopedWork } from '../../access/scope';
 import { rowsOf, sql } from '../../db/sql';
+import { invalid } from '../../errors';
 import { audit, edited } from '../../work/audit';
 import { readAmount } from '../../work/localise';
+import { shareInstitution } from '../../work/locks';
 import type { Work } from '../../work/work';
 import { assertExitFollowsJoining } from './add';
 import { findEmployees, searchTextOf, type Employee } from './employees';
 import { employmentChanged } from './events';
-import { changePostings } from './postings';
+import { changePostings, recordBreak } from './postings';
 import { assertMayChange, TENURE_FIELDS } from './rights';
 import { correctLastSalary, reviseSalaries } from './salaries';
 
@@ -23,6 +29,7 @@ interface Update {
   before: Employee;
   after: Employee;
   change: Partial<Employee>;
+  gap: BreakInService | null;
 }
 
 async function storeUpdates({ db, today }: Work, updates: readonly Update[]): Promise<void> {
@@ -44,11 +51,17 @@ async function storeUpdates({ db, today }: Work, updates: readonly Update[]): Pr
     where e.id = given.id`);
 }
 
-function planUpdate({ today }: Work, before: Employee, edit: PersonEdit): Update {
+function planUpdate({ today }: Work, before: Employee, edit: PersonEdit, from: IsoDate): Update {
   const joinDate = edit.joinDate ?? before.joinDate;
   const tenure = changeTenure(before, { ...edit, joinDate }, today);
   const change = differences(before, { ...edit, ...tenure, branchId: undefined });
-  return { before, change, after: { ...before, ...change } };
+  const after = { ...before, ...change };
+  // An exit date that is cleared in so many words was a mistake, and leaves no break.
+  const isReturn = change.exitDate === null && edit.exitDate !== null;
+  if (isReturn && before.exitDate && joinDate > before.exitDate) {
+    throw invalid('joinDate', 'Keep the first join date, and give the first day back instead.');
+  }
+  return { before, change, after, gap: breakInService(before, after, isReturn ? from : null) };
 }
 
 /** The fields that have no history: who the person is, and when they joined and left. */
@@ -68,6 +81,11 @@ async function editDetails(work: ScopedWork, planned: readonly Update[]): Promis
     });
   }
   await storeUpdates(work, updates);
+  for (const { before, gap } of updates) {
+    if (gap) {
+      await recordBreak(work, before, gap);
+    }
+  }
   for (const role of new Set(updates.map(({ before }) => before.role))) {
     await assertAnAdminRemains(work, role);
   }
@@ -103,6 +121,7 @@ export async function editPeople(
   { from = work.today, salaryFrom }: EditDates,
 ): Promise<void> {
   const ids = edits.map(({ id }) => id);
+  await shareInstitution(work);
   const locked = await findEmployees(work, sql`e.id = any(${ids}) order by e.id for no key update`);
   const byId = new Map(locked.map(employee => [employee.id, employee]));
   const pairs = edits.map(edit => ({
@@ -119,6 +138,10 @@ export async function editPeople(
       return { employee, wanted: { branchId, week, workStart, checkInRequired } };
     }),
   );
+  await editDetails(
+    work,
+    pairs.map(({ employee, edit }) => planUpdate(work, employee, edit, from)),
+  );
   const revisions = pairs.flatMap(({ employee, edit: { grossMonthly } }) =>
     grossMonthly ? { employee, gross: readAmount(work, 'grossMonthly', grossMonthly) } : [],
   );
@@ -129,8 +152,4 @@ export async function editPeople(
   } else if (revisions.length > 0) {
     await reviseSalaries(work, salaryFrom, revisions);
   }
-  await editDetails(
-    work,
-    pairs.map(({ employee, edit }) => planUpdate(work, employee, edit)),
-  );
 }

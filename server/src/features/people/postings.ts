@@ -1,6 +1,7 @@
 import type { Posting } from '@school-hr/core/rules/calendar';
 import { differences, isEmpty } from '@school-hr/core/rules/changes';
 import { addDays, FOREVER, type IsoDate } from '@school-hr/core/rules/dates';
+import { withBreak, type BreakInService } from '@school-hr/core/rules/employment';
 import { groupBy } from '@school-hr/core/rules/grouping';
 import { changeFrom, inForce } from '@school-hr/core/rules/timeline';
 import { requireBranch, type ScopedWork } from '../../access/scope';
@@ -17,7 +18,8 @@ export async function postingsOf(
   employeeIds: readonly string[],
 ): Promise<Map<string, Posting[]>> {
   const rows = await work.db.all<Posting & { employeeId: string }>(sql`
-    select employee_id, starts_on, branch_id, week, work_start, check_in_required from postings
+    select employee_id, starts_on, branch_id, week, work_start, check_in_required, on_break
+    from postings
     where institution_id = ${work.institution.id} and employee_id = any(${employeeIds})
     order by starts_on`);
   return groupBy(rows, row => row.employeeId);
@@ -35,9 +37,10 @@ export async function insertPostings(
   );
   await db.run(sql`
     insert into postings
-      (institution_id, employee_id, starts_on, ends_on, branch_id, week, work_start, check_in_required)
+      (institution_id, employee_id, starts_on, ends_on, branch_id, week, work_start,
+        check_in_required, on_break)
     select ${institution.id}, given.*
-    from ${rowsOf(rows, { employeeId: 'uuid', startsOn: 'date', endsOn: 'date', branchId: 'uuid', week: 'real[]', workStart: 'text', checkInRequired: 'boolean' })}`);
+    from ${rowsOf(rows, { employeeId: 'uuid', startsOn: 'date', endsOn: 'date', branchId: 'uuid', week: 'real[]', workStart: 'text', checkInRequired: 'boolean', onBreak: 'boolean' })}`);
 }
 
 /** Changes employees' branch, week, start time or exemption from a date. */
@@ -88,6 +91,26 @@ export async function changePostings(
     update users set branch_id = "branchId"
     from ${rowsOf(rows, { userId: 'uuid', branchId: 'uuid' })} where id = "userId"`);
   await employmentChanged.emit(work, { employeeIds, from });
+}
+
+/** The caller announces the change, with that of the exit date. */
+export async function recordBreak(
+  work: Work,
+  { id, userId }: Employee,
+  gap: BreakInService,
+): Promise<void> {
+  const postings = (await postingsOf(work, [id])).get(id) ?? [];
+  await work.db.run(sql`delete from postings where employee_id = ${id}`);
+  await insertPostings(work, [{ employeeId: id, timeline: withBreak(postings, gap) }]);
+  const { start, returnsOn } = gap;
+  if (start < returnsOn) {
+    audit(work, {
+      action: 'service_break.recorded',
+      recordId: id,
+      subjectId: userId,
+      after: { start, returnsOn },
+    });
+  }
 }
 
 /** Moves people whose dated transfer has come due to their new branch. */

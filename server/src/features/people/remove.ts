@@ -2,6 +2,7 @@ import { assertMayDecide, assertMayManageAccount, standsAlone } from '../../acce
 import type { ScopedWork } from '../../access/scope';
 import { sql } from '../../db/sql';
 import { audit } from '../../work/audit';
+import { holdInstitution } from '../../work/locks';
 import type { Work } from '../../work/work';
 import { requireEmployee } from './employees';
 import { employeeDeleting } from './events';
@@ -14,6 +15,8 @@ export async function deleteUsers({ db }: Work, userIds: readonly string[]): Pro
 }
 
 export async function removePerson(work: ScopedWork, id: string): Promise<void> {
+  // A calendar change rewrites everyone's leave without locking each person.
+  await holdInstitution(work);
   const employee = await requireEmployee(work, id, { lock: true });
   const { userId, name, code, email, role } = employee;
   assertMayManageAccount(work, role);
