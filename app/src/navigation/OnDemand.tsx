@@ -1,4 +1,4 @@
-import { useEffect, useState, type ComponentType, type ReactNode } from 'react';
+import { memo, useEffect, useState, type ComponentType, type ReactNode } from 'react';
 import type { Importer } from './screen';
 
 const imported = new Map<unknown, ComponentType>();
@@ -10,7 +10,7 @@ interface Props {
 }
 
 /** Imports a component and draws it. `Suspense` would hold it back for at least 300 ms. */
-export default function OnDemand({ load, props, meanwhile }: Props): ReactNode {
+function OnDemand({ load, props, meanwhile }: Props): ReactNode {
   const [Body, setBody] = useState(() => imported.get(load));
   const [error, setError] = useState<unknown>();
   useEffect(() => {
@@ -24,3 +24,5 @@ export default function OnDemand({ load, props, meanwhile }: Props): ReactNode {
   }
   return Body ? <Body {...props} /> : meanwhile;
 }
+
+export default memo(OnDemand);

@@ -3,6 +3,7 @@ import {
   DefaultTheme,
   getFocusedRouteNameFromRoute,
   NavigationContainer,
+  useIsFocused,
   type LinkingOptions,
   type NavigationState,
   type ParamListBase,
@@ -13,6 +14,8 @@ import type { Role } from '@school-hr/core/contract/actions';
 import Row from '../components/common/Row';
 import Stack from '../components/common/Stack';
 import { useLiveNotifications } from '../components/notifications/useLiveNotifications';
+import { IS_PHONE_APP } from '../platform/device';
+import ScreenLayer from '../platform/ScreenLayer';
 import { useDraftSender } from '../services/drafts';
 import { useProfile } from '../store/profile';
 import { usePalette } from '../theme';
@@ -47,15 +50,17 @@ const drawTabBar = ({ state }: BottomTabBarProps): ReactElement => (
 
 function RoleTabs(): ReactElement {
   return (
-    <Tabs.Navigator
-      tabBar={drawTabBar}
-      backBehavior="fullHistory"
-      screenOptions={{ headerShown: false }}
-    >
-      {tabNames(useProfile().role).map(name => (
-        <Tabs.Screen key={name} name={name} component={ScreenHost} />
-      ))}
-    </Tabs.Navigator>
+    <ScreenLayer isInFront={useIsFocused()}>
+      <Tabs.Navigator
+        tabBar={drawTabBar}
+        backBehavior="fullHistory"
+        screenOptions={{ headerShown: false }}
+      >
+        {tabNames(useProfile().role).map(name => (
+          <Tabs.Screen key={name} name={name} component={ScreenHost} />
+        ))}
+      </Tabs.Navigator>
+    </ScreenLayer>
   );
 }
 
@@ -100,7 +105,13 @@ export default function SignedInApp(): ReactElement {
     >
       <Layers.Navigator
         layout={besideSidebar}
-        screenOptions={{ headerShown: false, animation: 'slide_from_right' }}
+        screenOptions={{
+          headerShown: false,
+          animation: 'slide_from_right',
+          // A browser would take the screen under a card out of the layout, and its list would lose its place.
+          presentation: IS_PHONE_APP ? 'card' : 'transparentModal',
+          contentStyle: { backgroundColor: page },
+        }}
       >
         <Layers.Screen name={TABS_ROUTE} component={RoleTabs} />
         {innerNames(role).map(name => (

@@ -3,6 +3,7 @@ import { useState, type ReactElement } from 'react';
 import {
   KeyboardAvoidingView,
   Modal,
+  Platform,
   Pressable,
   StyleSheet,
   View,
@@ -38,7 +39,8 @@ export default function SheetFrame({
       transparent
       statusBarTranslucent
       navigationBarTranslucent
-      animationType="fade"
+      // iOS presents no window while another fades out, and one sheet often replaces another.
+      animationType={Platform.OS === 'ios' ? 'none' : 'fade'}
       aria-label={label}
       onRequestClose={onClose}
     >
@@ -49,6 +51,8 @@ export default function SheetFrame({
             accessible={false}
             snapPoints={[Math.min(wanted, heights.room * MOST_OF_THE_ROOM)]}
             enableDynamicSizing={false}
+            // Only the handle drags, so that the wheels of a time picker get their own swipes.
+            enableContentPanningGesture={false}
             enablePanDownToClose={draggable}
             backgroundStyle={styles.sheet}
             handleIndicatorStyle={styles.handle}

@@ -1,8 +1,9 @@
 import type { CSSProperties, ReactElement } from 'react';
-import { Modal, ScrollView, View } from 'react-native';
+import { Modal, ScrollView, View, type AccessibilityRole } from 'react-native';
 import { RADIUS, SPACE, themed, useIsWide, WIDTH } from '../theme';
 import type { SheetFrameProps } from './types';
 
+const DIALOG = 'dialog' as AccessibilityRole;
 const BEHIND: CSSProperties = { position: 'absolute', inset: 0 };
 
 /** A bottom sheet, or a dialog on wide screens, without the weight of the gesture libraries. */
@@ -16,7 +17,8 @@ export default function SheetFrame({
   const styles = useStyles();
   const isWide = useIsWide();
   return (
-    <Modal transparent aria-label={label} onRequestClose={onClose}>
+    // Under another dialog the library would take its `role` away.
+    <Modal transparent accessibilityRole={DIALOG} aria-label={label} onRequestClose={onClose}>
       <View style={[styles.scrim, isWide && styles.centred]}>
         <div style={BEHIND} onClick={onClose} />
         <View style={[styles.sheet, isWide && styles.dialog]}>

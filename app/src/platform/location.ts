@@ -11,6 +11,8 @@ import type { Reading } from '@school-hr/core/contract/attendance';
 import { readFrom } from './position';
 import type { LocationFault } from './types';
 
+const GOOD_ENOUGH_M = 30;
+
 async function askPermission(): Promise<LocationFault | null> {
   if (Platform.OS === 'ios') {
     const status = await request(PERMISSIONS.IOS.LOCATION_WHEN_IN_USE);
@@ -27,9 +29,26 @@ async function askPermission(): Promise<LocationFault | null> {
   return statuses[rough] === 'granted' ? 'approximate' : 'denied';
 }
 
+/** For high accuracy Android asks the satellites alone, which do not reach indoors. Wi-Fi does. */
+async function readOnAndroid(): Promise<Reading | LocationFault> {
+  const bySatellite = readFrom(Geolocation);
+  const byNetwork = readFrom(Geolocation, { enableHighAccuracy: false });
+  const first = await Promise.race([bySatellite, byNetwork]);
+  if (typeof first !== 'string' && first.accuracyM <= GOOD_ENOUGH_M) {
+    return first;
+  }
+  return (await bySatellite) === 'weak' ? byNetwork : bySatellite;
+}
+
 export async function locate(): Promise<Reading | LocationFault> {
-  Geolocation.setRNConfiguration({ skipPermissionRequests: true, locationProvider: 'auto' });
-  return (await askPermission()) ?? readFrom(Geolocation);
+  Geolocation.setRNConfiguration({
+    skipPermissionRequests: true,
+    enableBackgroundLocationUpdates: false,
+    locationProvider: 'android',
+  });
+  return (
+    (await askPermission()) ?? (Platform.OS === 'android' ? readOnAndroid() : readFrom(Geolocation))
+  );
 }
 
 export const HOW_TO_ALLOW = 'In Settings, allow Location while using the app.';

@@ -16,7 +16,10 @@ interface Locator {
   ): void;
 }
 
-export function readFrom(locator: Locator): Promise<Reading | LocationFault> {
+export function readFrom(
+  locator: Locator,
+  options?: Partial<typeof FRESH>,
+): Promise<Reading | LocationFault> {
   return new Promise(resolve =>
     locator.getCurrentPosition(
       ({ coords, mocked }) =>
@@ -27,7 +30,7 @@ export function readFrom(locator: Locator): Promise<Reading | LocationFault> {
           mocked,
         }),
       ({ code }) => resolve(FAULT_BY_CODE[code] ?? 'weak'),
-      FRESH,
+      { ...FRESH, ...options },
     ),
   );
 }

@@ -9,8 +9,10 @@ let held: Promise<Tokens | null> | undefined;
 export const vault: Vault = {
   delivery: {},
   read() {
-    held ??= Keychain.getGenericPassword(ENTRY).then(entry =>
-      entry ? JSON.parse(entry.password) : null,
+    // Android can lose the key to an entry. The user then signs in again.
+    held ??= Keychain.getGenericPassword(ENTRY).then(
+      entry => (entry ? JSON.parse(entry.password) : null),
+      () => null,
     );
     return held;
   },

@@ -38,6 +38,7 @@ export function defineDownload<R extends Route>(route: R): (input: RequestOf<R>)
     const { data, headers } = await sendSignedIn(route, input);
     const [, fileName = 'download'] =
       /filename="?([^";]+)/.exec(headers['content-disposition']) ?? [];
-    await handOverFile(data, fileName);
+    const [type = ''] = String(headers['content-type']).split(';');
+    await handOverFile(data, fileName, type);
   };
 }

@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent, useMemo, useState } from 'react';
+import { useEffect, useEffectEvent, useMemo, useRef, useState } from 'react';
 import type { Page } from '@school-hr/core/contract/fields';
 import { asFailure, type Failure } from './failure';
 import type { ListQuery, Query } from './queries';
@@ -12,7 +12,6 @@ interface Reading<Item> {
   key: string;
   later: HeldPage<Item>[];
   pagesWanted: number;
-  pageInView: number;
   setback?: { round?: number; failure: Failure };
 }
 
@@ -20,7 +19,6 @@ const fromTheTop = (key: string): Reading<never> => ({
   key,
   later: [],
   pagesWanted: 1,
-  pageInView: 0,
 });
 
 /** A list that has shrunk ends before the pages that are held do. */
@@ -58,7 +56,7 @@ export function useLaterPages<Item extends object>(
   const change = (changes: Partial<Reading<Item>>): void =>
     setReading(known => ({ ...known, ...changes }));
 
-  const { later, pagesWanted, pageInView, setback } = reading;
+  const { later, pagesWanted, setback } = reading;
   const { data: top, fetchedAt: round } = first;
   const { pages, rows } = useMemo(() => {
     const held = top ? upToTheEnd([{ ...top, round }, ...later]) : [];
@@ -66,9 +64,12 @@ export function useLaterPages<Item extends object>(
   }, [top, round, later]);
 
   const failure = setback?.round === round ? setback?.failure : undefined;
-  const due = [pageInView - 1, pageInView, pageInView + 1, pages.length].find(
-    index => index < pagesWanted && pages[index - 1]?.nextCursor && pages[index]?.round !== round,
-  );
+  const pageInView = useRef(0);
+  const findDue = (): number | undefined =>
+    [pageInView.current - 1, pageInView.current, pageInView.current + 1, pages.length].find(
+      index => index < pagesWanted && pages[index - 1]?.nextCursor && pages[index]?.round !== round,
+    );
+  const due = findDue();
   const dueCursor = due && !failure ? pages[due - 1]?.nextCursor : undefined;
 
   const load = useEffectEvent(async (index: number, cursor: string, signal: AbortSignal) => {
@@ -101,9 +102,9 @@ export function useLaterPages<Item extends object>(
       }
     },
     noteRowInView(row) {
-      const page = Math.floor(row / (top?.items.length || 1));
-      if (page !== pageInView) {
-        change({ pageInView: page });
+      pageInView.current = Math.floor(row / (top?.items.length || 1));
+      if (findDue() !== due) {
+        change({});
       }
     },
   };

@@ -1,5 +1,5 @@
-import { FlashList } from '@shopify/flash-list';
-import type { ReactElement, ReactNode } from 'react';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useDeferredValue, useRef, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { ListQuery } from '../../services/queries';
 import { SPACE, useIsWide } from '../../theme';
@@ -21,6 +21,15 @@ interface Props<Item> {
   table?: { columns: readonly Column<Item>[]; selectedId?: string; onPress?(item: Item): void };
 }
 
+/** True for the first, urgent drawing after a page is asked for or arrives. A leisurely one follows. */
+function useIsOnlyGrowing({ data, isFetching }: ListQuery<unknown>): boolean {
+  const before = useDeferredValue(data);
+  const wasFetching = useDeferredValue(isFetching);
+  return data === before
+    ? isFetching && !wasFetching
+    : Boolean(data && before && data[0] === before[0] && data.length > before.length);
+}
+
 /** A list of any length with all its states. It does its own scrolling: give it a `Screen` that is `fixed`. */
 export default function PagedList<Item extends { id: string }>({
   list,
@@ -29,6 +38,7 @@ export default function PagedList<Item extends { id: string }>({
   renderRow,
   table,
 }: Props<Item>): ReactElement {
+  const view = useRef<FlashListRef<Item>>(null);
   const shownTable = useIsWide() ? table : undefined;
 
   function renderItem({ item }: { item: Item }): ReactElement {
@@ -46,20 +56,26 @@ export default function PagedList<Item extends { id: string }>({
     );
   }
 
+  // Drawing every row again in one frame would stall the scroll that asked for the page.
+  const drawRow = useRef(renderItem);
+  if (!useIsOnlyGrowing(list)) {
+    drawRow.current = renderItem;
+  }
+
   return (
     <FlashList
+      ref={view}
+      testID="list"
       data={list.data}
       keyExtractor={item => item.id}
-      renderItem={renderItem}
+      renderItem={drawRow.current}
       contentContainerStyle={styles.page}
       keyboardShouldPersistTaps="handled"
       maintainVisibleContentPosition={{ disabled: true }}
       refreshControl={usePullToRefresh()}
       onEndReached={list.loadMore}
       onEndReachedThreshold={2}
-      onViewableItemsChanged={({ viewableItems: [top] }) =>
-        top && list.noteRowInView?.(top.index ?? 0)
-      }
+      onScroll={() => list.noteRowInView?.(view.current?.getFirstVisibleIndex() ?? 0)}
       ListHeaderComponent={
         <Stack style={!shownTable && styles.spaced}>
           {header}
