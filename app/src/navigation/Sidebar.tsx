@@ -6,7 +6,8 @@ import Row from '../components/common/Row';
 import Text from '../components/common/Text';
 import { useProfile } from '../store/profile';
 import { SPACE, themed, useIsWide, WIDTH } from '../theme';
-import { menuFor, TABS } from './tabs';
+import type { ScreenName } from './screens';
+import { menuFor, parentOf, TABS } from './tabs';
 import { useWaitingCounts } from './useWaitingCounts';
 import { visit } from './visit';
 
@@ -18,7 +19,9 @@ export default function Sidebar({ trail }: { trail: readonly string[] }): ReactE
   const tabs = TABS[profile.role].map(tab => ({ ...tab, icon: `${tab.icon}-outline` as const }));
   const sections = [{ title: '', lines: tabs }, ...menuFor(profile)];
   const listed = sections.flatMap(({ lines }) => lines.map(line => String(line.name)));
-  const current = trail.filter(name => listed.includes(name)).at(-1) ?? listed[0];
+  const current =
+    trail.filter(name => listed.includes(name)).at(-1) ??
+    (trail.length > 1 ? parentOf(trail[1] as ScreenName, profile) : listed[0]);
 
   return useIsWide() ? (
     <View role="navigation" style={styles.sidebar}>

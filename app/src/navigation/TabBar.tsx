@@ -1,4 +1,5 @@
-import type { ReactElement } from 'react';
+import { TabActions } from '@react-navigation/native';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import CountDot from '../components/common/CountDot';
@@ -7,9 +8,35 @@ import Tappable from '../components/common/Tappable';
 import Text from '../components/common/Text';
 import { useProfile } from '../store/profile';
 import { RADIUS, themed, useIsWide } from '../theme';
-import { go } from './go';
-import { TABS } from './tabs';
+import { navigator } from './go';
+import { TABS, type Tab } from './tabs';
 import { useWaitingCounts } from './useWaitingCounts';
+
+const TabButton = memo(
+  ({ name, label, icon, isCurrent, waiting }: Tab & { isCurrent: boolean; waiting?: number }) => {
+    const styles = useStyles();
+    const ink = isCurrent ? 'blue' : 'quiet';
+    return (
+      <Tappable
+        role="tab"
+        aria-selected={isCurrent}
+        aria-label={waiting ? `${label}, ${waiting} waiting` : undefined}
+        style={styles.tab}
+        onPress={() => navigator.dispatch(TabActions.jumpTo(name))}
+      >
+        <View style={[styles.capsule, isCurrent && styles.current]}>
+          <Icon name={isCurrent ? icon : `${icon}-outline`} tone={ink} size={22} />
+          <View style={styles.corner}>
+            <CountDot count={waiting} />
+          </View>
+        </View>
+        <Text kind="badge" tone={ink} numberOfLines={1} maxFontSizeMultiplier={1.2}>
+          {label}
+        </Text>
+      </Tappable>
+    );
+  },
+);
 
 export default function TabBar({ current }: { current?: string }): ReactElement | null {
   const styles = useStyles();
@@ -19,30 +46,14 @@ export default function TabBar({ current }: { current?: string }): ReactElement 
   return useIsWide() ? null : (
     <View role="navigation" style={[styles.bar, { paddingBottom: bottom }]}>
       <View role="tablist" style={styles.tabs}>
-        {TABS[role].map(({ name, label, icon }) => {
-          const isCurrent = name === current;
-          const ink = isCurrent ? 'blue' : 'quiet';
-          return (
-            <Tappable
-              key={name}
-              role="tab"
-              aria-selected={isCurrent}
-              aria-label={waiting[name] ? `${label}, ${waiting[name]} waiting` : undefined}
-              style={styles.tab}
-              onPress={() => go(name)}
-            >
-              <View style={[styles.capsule, isCurrent && styles.current]}>
-                <Icon name={isCurrent ? icon : `${icon}-outline`} tone={ink} size={22} />
-                <View style={styles.corner}>
-                  <CountDot count={waiting[name]} />
-                </View>
-              </View>
-              <Text kind="badge" tone={ink} numberOfLines={1} maxFontSizeMultiplier={1.2}>
-                {label}
-              </Text>
-            </Tappable>
-          );
-        })}
+        {TABS[role].map(tab => (
+          <TabButton
+            key={tab.name}
+            {...tab}
+            isCurrent={tab.name === current}
+            waiting={waiting[tab.name]}
+          />
+        ))}
       </View>
     </View>
   );

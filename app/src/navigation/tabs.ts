@@ -54,3 +54,13 @@ export function menuFor(profile: Profile): MenuSection[] {
     lines: lines.filter(line => line.section === title),
   })).filter(section => section.lines.length > 0);
 }
+
+/** The listed screen whose address this one's lies under. Not in My work: it may show someone else's. */
+export function parentOf(inner: ScreenName, profile: Profile): ScreenName | undefined {
+  const lines = menuFor(profile).flatMap(section =>
+    section.title === 'My work' ? [] : section.lines,
+  );
+  return [...TABS[profile.role], ...lines].find(({ name }) =>
+    screens[inner].path.startsWith(`${screens[name].path}/`),
+  )?.name;
+}

@@ -9,5 +9,7 @@ export const api = createApi({
   baseQuery: fakeBaseQuery<Failure>(),
   tagTypes: [SERVER_DATA],
   refetchOnMountOrArgChange: 2,
+  // By default one slow query would hold up the refresh of all the others.
+  invalidationBehavior: 'immediately',
   endpoints: () => ({}),
 });

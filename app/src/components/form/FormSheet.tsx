@@ -8,6 +8,7 @@ import ButtonRow from '../common/ButtonRow';
 import Sheet from '../common/Sheet';
 import Stack from '../common/Stack';
 import SaveFailure from './SaveFailure';
+import { useIsCramped } from './useIsCramped';
 import type { SavingForm } from './useSavingForm';
 
 interface Props<Values extends FieldValues> {
@@ -15,7 +16,7 @@ interface Props<Values extends FieldValues> {
   form: SavingForm<Values>;
   action?: string;
   tone?: Tone;
-  /** Stays in view above the buttons, such as a running total. */
+  /** Stays in view above the buttons, such as a running total, while there is room. */
   summary?: ReactNode;
   onClose(): void;
 }
@@ -36,6 +37,7 @@ export default function FormSheet<Values extends FieldValues>({
   onClose,
   children,
 }: PropsWithChildren<Props<Values>>): ReactElement {
+  const isCramped = useIsCramped();
   function close(): void {
     if (form.isDirty) {
       ask(DISCARD).then(agreed => agreed && onClose());
@@ -45,7 +47,7 @@ export default function FormSheet<Values extends FieldValues>({
   }
   const footer = (
     <>
-      {summary}
+      {!isCramped && summary}
       <SaveFailure failure={form.failure} />
       <ButtonRow>
         <Button label="Cancel" look="plain" onPress={close} />
@@ -57,6 +59,7 @@ export default function FormSheet<Values extends FieldValues>({
     <Sheet title={title} footer={footer} draggable={!form.isDirty} onClose={close}>
       <Stack gap="lg" {...enterSubmits(() => form.isSaving || form.submit())}>
         {children}
+        {isCramped && summary}
       </Stack>
     </Sheet>
   );

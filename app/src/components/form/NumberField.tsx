@@ -2,9 +2,11 @@ import { useState, type ReactElement } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
 import TextField, { type TextFieldProps } from './TextField';
 
-const read = (text: string): number | null => (text.trim() === '' ? null : Number(text));
+// Some keypads have a decimal comma and no point. "1,000" is left to be refused.
+const read = (text: string): number | null =>
+  text.trim() === '' ? null : Number(text.replace(/,(?!\d{3}$)/, '.'));
 
-/** Holds a number, or null when empty. Money is text: use a `TextField` of kind `amount`. */
+/** Holds a number, or null when empty. Money is text: use an `AmountField`. */
 export default function NumberField<Values extends FieldValues>(
   props: TextFieldProps<Values>,
 ): ReactElement {
