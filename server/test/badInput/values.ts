@@ -16,7 +16,7 @@ const WRONG_TYPES: unknown[] = [
   {},
   { toString: 1 },
 ];
-const NUMBERS = [0, -1, 0.5, 1e-7, 2 ** 31, 2 ** 53, 1e308, -1e308, 'NaN', 'Infinity', '1e999'];
+const NUMBERS = [0, -1, 0.5, 1e-7, 2 ** 31, 2 ** 53, 1e308, -1e308, 'nan', 'Infinity', '1e999'];
 const AMOUNTS = ['0', '-1', '0.0001', '99999999999.99', '9'.repeat(40), '1,000', '१२३'];
 const TEXTS = ['', ' ', 'a\0b', 'a\ud800', '\udc00b', 'a\r\nb', '__proto__', 'constructor'];
 const AWKWARD_TEXT = '=\'"\\%_{$1};--<b>\u202e😀İ';
