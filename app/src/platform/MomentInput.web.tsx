@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { useRef, useState, type KeyboardEvent, type ReactElement } from 'react';
 import { View } from 'react-native';
 import MomentFace from '../components/form/MomentFace';
 import { RADIUS, usePalette } from '../theme';
@@ -16,6 +16,16 @@ export default function MomentInput({
 }: MomentInputProps): ReactElement {
   const { text, field, scheme } = usePalette();
   const [isTyping, setTyping] = useState(false);
+  const keyHeld = useRef<string>(null);
+  function release(event: KeyboardEvent): void {
+    if (event.key === 'Escape' && keyHeld.current !== 'Escape') {
+      // It was pressed in the picker, so it must not close the sheet too.
+      event.stopPropagation();
+    } else {
+      setTyping(true);
+    }
+    keyHeld.current = null;
+  }
   const look = {
     opacity: isTyping ? 1 : 0,
     borderRadius: RADIUS.field,
@@ -36,7 +46,8 @@ export default function MomentInput({
         max={max}
         onChange={event => onChange(event.target.value)}
         onClick={event => isTyping || event.currentTarget.showPicker()}
-        onKeyUp={() => setTyping(true)}
+        onKeyDown={event => (keyHeld.current = event.key)}
+        onKeyUp={release}
         onBlur={() => setTyping(false)}
       />
     </View>

@@ -6,6 +6,8 @@ import type { ListQuery, Query } from './queries';
 interface HeldPage<Item> extends Page<Item> {
   /** When the first page was fetched, as of this one's fetching. */
   round?: number;
+  /** The cursor that it was fetched with. */
+  after?: string;
 }
 
 interface Reading<Item> {
@@ -24,6 +26,13 @@ const fromTheTop = (key: string): Reading<never> => ({
 /** A list that has shrunk ends before the pages that are held do. */
 function upToTheEnd<Item>(pages: HeldPage<Item>[]): HeldPage<Item>[] {
   return pages.slice(0, pages.findIndex(page => !page.nextCursor) + 1 || undefined);
+}
+
+/** Missing, older than the first page, or no longer where the page before it ends. */
+function isDue(pages: HeldPage<unknown>[], index: number): boolean {
+  const cursor = pages[index - 1]?.nextCursor;
+  const page = pages[index];
+  return Boolean(cursor) && (page?.after !== cursor || page?.round !== pages[0]?.round);
 }
 
 /** Pages of different rounds can overlap. A row then keeps its first place and its newest facts. */
@@ -67,14 +76,16 @@ export function useLaterPages<Item extends object>(
   const pageInView = useRef(0);
   const findDue = (): number | undefined =>
     [pageInView.current - 1, pageInView.current, pageInView.current + 1, pages.length].find(
-      index => index < pagesWanted && pages[index - 1]?.nextCursor && pages[index]?.round !== round,
+      index => index < pagesWanted && isDue(pages, index),
     );
   const due = findDue();
   const dueCursor = due && !failure ? pages[due - 1]?.nextCursor : undefined;
 
   const load = useEffectEvent(async (index: number, cursor: string, signal: AbortSignal) => {
     const outcome = await fetchPage(cursor, signal).then(
-      page => ({ later: Object.assign(pages.slice(1), { [index - 1]: { ...page, round } }) }),
+      page => ({
+        later: Object.assign(pages.slice(1), { [index - 1]: { ...page, round, after: cursor } }),
+      }),
       (error: unknown) => ({ setback: { round, failure: asFailure(error) } }),
     );
     if (!signal.aborted) {

@@ -1,7 +1,8 @@
-import type { ReactElement } from 'react';
+import { useContext, type ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import GradientFill from '../../platform/GradientFill';
 import { GRADIENTS, RADIUS, SPACE, usePalette, type GradientName, type Tone } from '../../theme';
+import { InButtonRowContext } from './ButtonRow';
 import Icon, { type IconName } from './Icon';
 import Tappable from './Tappable';
 import Text, { useInk, type Ink } from './Text';
@@ -44,11 +45,17 @@ export default function Button({
   };
   const { ink, backgroundColor } = looks[look];
   const color = useInk(ink);
+  const flexGrow = useContext(InButtonRowContext) ? 1 : 0;
   return (
     <Tappable
       aria-busy={isWaiting}
       disabled={disabled || isWaiting}
-      style={[styles.button, styles[size], { backgroundColor }, disabled && styles.disabled]}
+      style={[
+        styles.button,
+        styles[size],
+        { backgroundColor, flexGrow },
+        disabled && styles.disabled,
+      ]}
       onPress={press}
     >
       {gradient && <GradientFill colors={GRADIENTS[gradient]} style={styles.gradient} />}

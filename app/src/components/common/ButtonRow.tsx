@@ -1,7 +1,13 @@
-import type { PropsWithChildren, ReactElement } from 'react';
+import { createContext, type PropsWithChildren, type ReactElement } from 'react';
 import Columns from './Columns';
 
-/** Buttons of equal width, the main one last. */
+export const InButtonRowContext = createContext(false);
+
+/** Buttons of equal width and height, the main one last. */
 export default function ButtonRow({ children }: PropsWithChildren): ReactElement {
-  return <Columns least={130}>{children}</Columns>;
+  return (
+    <InButtonRowContext value>
+      <Columns least={130}>{children}</Columns>
+    </InButtonRowContext>
+  );
 }

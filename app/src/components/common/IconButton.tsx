@@ -21,7 +21,7 @@ export default function IconButton({ icon, label, onPress, count, disabled }: Pr
     <Tappable
       aria-label={label}
       disabled={disabled || isBusy}
-      style={disabled && styles.disabled}
+      style={[styles.target, disabled && styles.disabled]}
       onPress={press}
     >
       <View style={styles.outline}>
@@ -33,6 +33,7 @@ export default function IconButton({ icon, label, onPress, count, disabled }: Pr
 }
 
 const useStyles = themed(palette => ({
+  target: { borderRadius: RADIUS.row },
   outline: {
     width: 36,
     height: 36,

@@ -1,7 +1,7 @@
-import type { ReactElement } from 'react';
+import { useEffect, useRef, type ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
 import { formatCount } from '@school-hr/core/rules/format';
-import { RADIUS, SPACE, themed } from '../../theme';
+import { RADIUS, SPACE, themed, useIsWide } from '../../theme';
 import Icon, { type IconName } from './Icon';
 import Tappable from './Tappable';
 import Text from './Text';
@@ -19,20 +19,38 @@ interface Props<Value> {
   options: readonly Option<Value>[];
   value: NoInfer<Value> | undefined;
   onChange(value: Value): void;
-  /** Filters scroll; choices in a form wrap, or share the width equally. */
+  /** Filters scroll, or wrap on a wide screen; choices in a form wrap, or share the width equally. */
   layout?: 'scroll' | 'wrap' | 'equal';
 }
+
+const ROOM_BEFORE_CHOSEN = 140;
 
 export default function Pills<const Value>({
   label,
   options,
   value,
   onChange,
-  layout = 'scroll',
+  layout: asked = 'scroll',
 }: Props<Value>): ReactElement {
   const styles = useStyles();
+  // A mouse cannot swipe.
+  const layout = useIsWide() && asked === 'scroll' ? 'wrap' : asked;
+  const strip = useRef<ScrollView>(null);
+  const group = useRef<View>(null);
+  const chosen = useRef<View>(null);
+  const position = options.findIndex(option => option.value === value);
+  const hasCounts = options.some(option => option.count !== undefined);
+  useEffect(() => {
+    if (strip.current && group.current) {
+      chosen.current?.measureLayout(group.current, left =>
+        strip.current?.scrollTo({ x: Math.max(0, left - ROOM_BEFORE_CHOSEN), animated: false }),
+      );
+    }
+  }, [position, hasCounts]);
+
   const pills = (
     <View
+      ref={group}
       role="radiogroup"
       aria-label={label}
       style={[styles.group, layout === 'wrap' && styles.wrap]}
@@ -43,9 +61,10 @@ export default function Pills<const Value>({
         return (
           <Tappable
             key={String(option.value)}
+            ref={isChosen ? chosen : undefined}
             role="radio"
             aria-checked={isChosen}
-            style={layout === 'equal' && styles.equal}
+            style={[styles.target, layout === 'equal' && styles.equal]}
             onPress={() => onChange(option.value)}
           >
             <View
@@ -68,6 +87,7 @@ export default function Pills<const Value>({
   );
   return layout === 'scroll' ? (
     <ScrollView
+      ref={strip}
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
@@ -83,7 +103,8 @@ export default function Pills<const Value>({
 const useStyles = themed(palette => ({
   strip: { flexGrow: 0, maxWidth: '100%' },
   group: { flexDirection: 'row', columnGap: SPACE.sm },
-  wrap: { flexWrap: 'wrap' },
+  wrap: { flexWrap: 'wrap', maxWidth: '100%' },
+  target: { borderRadius: RADIUS.round },
   equal: { flex: 1 },
   pill: {
     flexDirection: 'row',

@@ -37,7 +37,7 @@ export default function Sheet({
       onClose={onClose}
       header={
         <Row style={styles.header}>
-          <Text kind="sheetTitle" role="heading" aria-level={2} grow>
+          <Text kind="sheetTitle" role="heading" aria-level={2} numberOfLines={2} grow>
             {title}
           </Text>
           <IconButton icon="close" label="Close" onPress={onClose} />

@@ -1,15 +1,17 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, Ref } from 'react';
 import {
   Pressable,
   StyleSheet,
   type PressableProps,
   type StyleProp,
+  type View,
   type ViewStyle,
 } from 'react-native';
 import { spaceBarPress } from '../../platform/keyboard';
 import { TARGET } from '../../theme';
 
 interface Props extends Omit<PressableProps, 'style' | 'onPress'> {
+  ref?: Ref<View>;
   style?: StyleProp<ViewStyle>;
   onPress(): unknown;
 }

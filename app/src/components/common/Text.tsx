@@ -31,4 +31,8 @@ export default function Text({
   );
 }
 
-const styles = StyleSheet.create({ ...TYPE, text: { flexShrink: 1 }, grow: { flex: 1 } });
+const styles = StyleSheet.create({
+  ...TYPE,
+  text: { flexShrink: 1, minWidth: 0 },
+  grow: { flex: 1 },
+});
