@@ -92,6 +92,7 @@ const runReview = z.object({
   paidForNow: z.number(),
   openItems: z.array(openItem).describe(`The first ${MOST_LISTED}`),
   concerns,
+  leaversWithAdvances: z.number().describe('Leavers who will still owe an advance after this run'),
 });
 export type RunReview = z.infer<typeof runReview>;
 

@@ -6,7 +6,7 @@ export { bankChangedSince, bankDetailsOf, saveBankDetails } from './bank';
 export { payRuleDeleted, paySetupChanged, salarySplitChanged } from './events';
 export { openingPayOf, setOpeningPay } from './opening';
 export { loadPayPolicy } from './policy';
-export { openAdvancesOf, recordRecoveries } from './recoveries';
+export { openAdvancesOf, recordRecoveries, STILL_OWED } from './recoveries';
 export { loadPayRules } from './ruleBook';
 
 export const paySetup: Feature = {

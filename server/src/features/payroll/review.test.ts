@@ -127,3 +127,12 @@ test('each concern is counted, and lists its payslips', async () => {
     reasons: [{ label: 'Leave without pay', effect: '-1500.00' }],
   });
 });
+
+test.each([
+  ['6000', 0],
+  ['20000', 1],
+])('a leaver’s advance of %s at 6,000 a month leaves %i owing', async (amount, owing) => {
+  const { id: employeeId } = await school.employ({ exitDate: '2027-02-26' });
+  await admin.post('/advances', { employeeId, amount, instalment: '6000', firstMonth: '2027-02' });
+  expect((await school.read(await school.draft(), 'review')).leaversWithAdvances).toBe(owing);
+});

@@ -4,12 +4,13 @@ import {
   type OpenItem,
   type RunReview,
 } from '@school-hr/core/contract/payrollRuns';
-import { firstDayOf } from '@school-hr/core/rules/dates';
+import { firstDayOf, lastDayOf } from '@school-hr/core/rules/dates';
 import { groupBy } from '@school-hr/core/rules/grouping';
 import { instantOf } from '@school-hr/core/rules/zone';
 import type { ScopedWork } from '../../access/scope';
 import { sql, type Sql } from '../../db/sql';
-import { bankChangedSince } from '../paySetup';
+import { bankChangedSince, STILL_OWED } from '../paySetup';
+import { EMPLOYEES } from '../people';
 import { openItemsOf } from './openItems';
 import { branchIdsOf, namesPaidBy, requireRun, type Run } from './runs';
 import { addTallies, HAS_CONCERN } from './tallies';
@@ -47,6 +48,17 @@ function forListing(items: readonly OpenItem[]): OpenItem[] {
     .slice(0, MOST_LISTED);
 }
 
+async function countLeaversWithAdvances(work: ScopedWork, run: Run): Promise<number> {
+  const { count } = await work.db.one<{ count: number }>(sql`
+    select count(distinct e.id) from ${EMPLOYEES} join advances a on a.employee_id = e.id
+    where a.institution_id = ${work.institution.id} and ${STILL_OWED}
+      and u.branch_id = any(${branchIdsOf(run)}) and e.exit_date <= ${lastDayOf(run.month)}
+      and a.amount - a.recovered > coalesce((
+        select (line ->> 'amount')::bigint from payslips p, jsonb_array_elements(p.lines::jsonb) line
+        where p.employee_id = e.id and p.month = ${run.month} and line ->> 'refId' = a.id::text), 0)`);
+  return count;
+}
+
 export async function reviewRun(work: ScopedWork, id: string): Promise<RunReview> {
   const run = await requireRun(work, id);
   const open = run.state === 'draft' ? await openItemsOf(work, run) : [];
@@ -57,6 +69,7 @@ export async function reviewRun(work: ScopedWork, id: string): Promise<RunReview
     outdated: Boolean(outdated),
     undecided: open.length - paidForNow,
     paidForNow,
+    leaversWithAdvances: run.state === 'draft' ? await countLeaversWithAdvances(work, run) : 0,
     openItems: forListing(open),
     concerns: { ...addTallies(run.branches), bank },
   };
