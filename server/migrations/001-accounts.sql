@@ -47,8 +47,8 @@ create table users (
   foreign key (institution_id, branch_id) references branches (institution_id, id),
   check (branch_id is not null or role = 'admin')
 );
-create index users_by_name on users (institution_id, lower(name), id);
-create index users_by_branch on users (branch_id, lower(name), id);
+create index staff_by_name on users (institution_id, lower(name), id) where role <> 'student';
+create index staff_by_branch on users (branch_id, lower(name), id) where role <> 'student';
 create index users_who_administer on users (institution_id) where role in ('admin', 'branch_admin');
 
 create table sign_in_challenges (

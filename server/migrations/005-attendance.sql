@@ -32,7 +32,8 @@ create table attendance (
   out_attempt_id uuid,
   out_distance_m int,
 
-  unique (employee_id, date),
+  -- A person's records lie a page apart, so a year of them is counted from the index alone.
+  unique (employee_id, date) include (status, held),
   check (check_out is null or check_in is not null)
 );
 -- The statistics never know of today's rows. With the employee in it, no plan on this index is slow.

@@ -42,7 +42,7 @@ create table evaluations (
   check (points is not null or not submitted)
 );
 create index evaluations_by_age on evaluations (institution_id, created_at, id);
-create index evaluations_by_employee on evaluations (employee_id);
+create index evaluations_by_employee on evaluations (employee_id, cycle_id);
 create index evaluations_by_evaluator on evaluations (evaluator_id, cycle_id);
 
 -- A row here is what releases a person's submitted evaluations in a cycle.

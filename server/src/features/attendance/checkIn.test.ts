@@ -93,3 +93,20 @@ test('a new start time applies from its date', async () => {
   school.setClock('2027-02-02 09:00');
   expect((await attempt()).body.status).toBe('late');
 });
+
+test('someone with hours of their own is judged by them', async () => {
+  const school = await newSchool();
+  const teacher = await school.hire({ workStart: '10:00' });
+  school.setClock('2027-02-01 10:05');
+  expect((await teacher.post('/attendance/check-in', readingAt(50))).status).toBe('present');
+});
+
+test('a half day in someone’s own week puts half a day at stake', async () => {
+  const school = await newSchool();
+  const teacher = await school.hire({ week: [0.5, 1, 1, 1, 1, 0, 0] });
+  school.setClock('2027-02-01 09:00');
+  const { id } = await teacher.post('/attendance/check-in', readingAt(900));
+  expect(await server.db.one(sql`select at_stake from attendance where id = ${id}`)).toEqual({
+    atStake: 0.5,
+  });
+});

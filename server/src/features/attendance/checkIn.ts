@@ -4,10 +4,10 @@ import { judgeCheckIn } from '@school-hr/core/rules/checkIn';
 import { judgeDay } from '@school-hr/core/rules/dayStatus';
 import { distanceBetween, readingFault } from '@school-hr/core/rules/geofence';
 import { ownEmployeeId, type ScopedWork } from '../../access/scope';
-import { sql } from '../../db/sql';
+import { sql, type Sql } from '../../db/sql';
 import { conflict, Refusal } from '../../errors';
 import { withAudit } from '../../work/audit';
-import { loadDay } from './days';
+import { assumeOrdinaryDay, loadDay, type Day } from './days';
 import { presentRecord, RECORD_COLUMNS, type RecordRow } from './records';
 
 const READING_FAULTS = {
@@ -22,11 +22,13 @@ export function assertTrustworthy(reading: Reading): void {
   }
 }
 
-/** One read and one write, under no lock. Nothing is written if the day changed between them. */
-async function tryCheckIn(work: ScopedWork, attempt: Attempt): Promise<RecordRow | undefined> {
-  const employeeId = ownEmployeeId(work);
-  const day = await loadDay(work, employeeId, work.today);
-  const { record } = day;
+/** One write, under no lock. Nothing is written unless the day is still as given. */
+async function writeCheckIn(
+  work: ScopedWork,
+  attempt: Attempt,
+  { day, isSo = sql`true` }: { day: Day; isSo?: Sql },
+): Promise<RecordRow | undefined> {
+  const { employeeId, record } = day;
   if (record?.checkIn) {
     if (record.inAttemptId !== attempt.id) {
       throw conflict('You have already checked in today.');
@@ -50,9 +52,9 @@ async function tryCheckIn(work: ScopedWork, attempt: Attempt): Promise<RecordRow
           and at_stake = ${record.atStake} and ruling is not distinct from ${record.ruling}`
     : sql`insert into attendance as a
           (id, institution_id, employee_id, date, branch_id, leave_days, at_stake, ${columns})
-        values (${attemptId}, ${work.institution.id}, ${employeeId}, ${work.today}, ${day.branchId},
-          ${day.leaveDays}, ${atStake}, ${values})
-        on conflict do nothing`;
+        select ${attemptId}, ${work.institution.id}, ${employeeId}, ${work.today}, ${day.branchId},
+          ${day.leaveDays}, ${atStake}, ${values}
+        where ${isSo} on conflict do nothing`;
   return work.db.first<RecordRow>(
     withAudit(work, sql`${write} returning ${RECORD_COLUMNS}`, {
       action: 'attendance.checked_in',
@@ -65,7 +67,15 @@ async function tryCheckIn(work: ScopedWork, attempt: Attempt): Promise<RecordRow
 
 export async function checkIn(work: ScopedWork, attempt: Attempt): Promise<AttendanceRecord> {
   assertTrustworthy(attempt);
-  const record = (await tryCheckIn(work, attempt)) ?? (await tryCheckIn(work, attempt));
+  const employeeId = ownEmployeeId(work);
+  const { userId, branchId } = work.actor;
+  const ordinary = branchId && (await assumeOrdinaryDay(work, { employeeId, userId, branchId }));
+  let record = ordinary ? await writeCheckIn(work, attempt, ordinary) : undefined;
+  // Read again if leave or an admin changed the day between the read and the write.
+  for (let reads = 0; !record && reads < 2; reads++) {
+    const day = await loadDay(work, employeeId, work.today);
+    record = await writeCheckIn(work, attempt, { day });
+  }
   if (!record) {
     throw conflict('That id belongs to another check-in.');
   }

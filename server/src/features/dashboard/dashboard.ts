@@ -15,11 +15,14 @@ export async function readDashboard(work: ScopedWork, askedBranchId?: string): P
   const branchIds = only ? [only] : [...calendar.termsByBranch.keys()];
   const days = branchIds.map(branchId => workDay(calendar, { branchId, week: null }, work.today));
   const isDayOff = days.length > 0 && days.every(day => day.due === 0);
-  const counts = await countStandings(work, askedBranchId);
-  const waiting = await countApprovals(work, askedBranchId);
-  const anyone = await work.db.first(
-    sql`select 1 from ${EMPLOYEES} where ${await usersInView(work)} limit 1`,
-  );
+  const inView = await usersInView(work);
+  const [counts, waiting, payroll, openVacancies, anyone] = await Promise.all([
+    countStandings(work, askedBranchId),
+    countApprovals(work, askedBranchId),
+    currentRunStatus(work, askedBranchId),
+    countOpenVacancies(work, askedBranchId),
+    work.db.first(sql`select 1 from ${EMPLOYEES} where ${inView} limit 1`),
+  ]);
   return {
     ...counts,
     date: work.today,
@@ -28,8 +31,8 @@ export async function readDashboard(work: ScopedWork, askedBranchId?: string): P
     dayOff: isDayOff ? (days[0]?.name ?? 'Weekly day off') : null,
     pendingLeave: waiting.leave,
     pendingCorrections: waiting.correction,
-    payroll: await currentRunStatus(work, askedBranchId),
-    openVacancies: await countOpenVacancies(work, askedBranchId),
+    payroll,
+    openVacancies,
     hasBranch: branchIds.length > 0,
     hasStaff: Boolean(anyone),
   };

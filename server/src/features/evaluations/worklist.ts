@@ -120,10 +120,10 @@ export async function readProgress(
 
 export async function listTasks(work: ScopedWork): Promise<ReplyOf<typeof scoringRoutes.tasks>> {
   const viewer = await loadViewer(work);
-  const cycles = [];
-  for (const cycle of await findOpenCycles(work)) {
-    cycles.push({ ...cycle, ...(await countForms(work, viewer, cycle)) });
-  }
+  const open = await findOpenCycles(work);
+  const cycles = await Promise.all(
+    open.map(async cycle => ({ ...cycle, ...(await countForms(work, viewer, cycle)) })),
+  );
   const unread = await findResults(work, work.actor.employeeId, sql`r.acknowledged_on is null`, {
     limit: 5,
   });

@@ -12,9 +12,10 @@ import { readNotice } from './board';
 
 const headline = ({ title }: Pick<Notice, 'title'>): string => `Notice: ${title}`;
 
+/** In the order of the notifications' key, in which they are quickest to write. */
 async function recipientIds(work: Work, address: Address): Promise<string[]> {
   const rows = await work.db.all<{ id: string }>(
-    sql`select u.id from ${recipients(work, address)}`,
+    sql`select u.id from ${recipients(work, address)} order by u.id`,
   );
   return rows.map(row => row.id);
 }
@@ -71,9 +72,9 @@ export async function editNotice(
   await work.db.run(sql`
     delete from notifications where ref_id = ${after.id}
       and not exists (select from ${recipients(work, after)} and u.id = user_id)`);
-  await work.db.run(
-    sql`update notifications set text = ${headline(after)} where ref_id = ${after.id}`,
-  );
+  await work.db.run(sql`
+    update notifications set text = ${headline(after)}
+    where ref_id = ${after.id} and text <> ${headline(after)}`);
   const told = new Set(await recipientIds(work, before));
   announce(
     work,

@@ -1,5 +1,6 @@
 import type { Person } from '@school-hr/core/contract/people';
 import type { IsoDate } from '@school-hr/core/rules/dates';
+import { IS_STUDENT } from '../../access/policy';
 import { ownEmployeeId, scoped, type ScopedWork } from '../../access/scope';
 import { searchText } from '../../db/search';
 import { sql, when, type Sql } from '../../db/sql';
@@ -24,7 +25,8 @@ export interface Employee {
   firstSignInOn: IsoDate | null;
 }
 
-export const EMPLOYEES = sql`employees e join users u on u.id = e.user_id`;
+// No student is an employee, but saying so lets the planner use the indexes that leave them out.
+export const EMPLOYEES = sql`employees e join users u on u.id = e.user_id and not ${IS_STUDENT}`;
 
 export const EMPLOYEE_COLUMNS = sql`
   e.id, e.user_id, u.name, u.email, u.role, u.branch_id, e.code, e.department, e.designation,
