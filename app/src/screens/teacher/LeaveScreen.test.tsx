@@ -3,9 +3,10 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { Alert } from 'react-native';
 import { openApp, TEACHER } from '../../../test/phone';
 import { confirmSignOut } from '../../components/shared/confirmSignOut';
+import { completeSignIn } from '../../services/account';
 import { Failure, noConnection } from '../../services/failure';
 import { store } from '../../store';
-import { profileLoaded, signInExpired } from '../../store/slices/account';
+import { signInExpired } from '../../store/slices/account';
 
 const CASUAL = {
   typeId: '0b8f6f0e-6a51-4f55-9f0c-3f1f0c0a0001',
@@ -18,6 +19,7 @@ const CASUAL = {
   pending: 2,
 };
 const apply = jest.fn();
+const me = jest.fn();
 
 const press = async (name: string | RegExp, role = 'button') =>
   fireEvent.press(await screen.findByRole(role, { name }));
@@ -26,6 +28,7 @@ async function submitRequest() {
   await openApp({
     'GET /leave/balances': { items: [CASUAL] },
     'GET /leave': { items: [] },
+    'GET /me': me,
     'POST /leave': apply,
     'POST /auth/sign-out': {},
   });
@@ -33,7 +36,9 @@ async function submitRequest() {
   await screen.findByText('3 taken · 2 pending');
   await press('Apply for leave');
   await press('Start date');
-  act(() => screen.UNSAFE_getByType(DateTimePicker).props.onValueChange({}, new Date(2027, 1, 8)));
+  await act(async () =>
+    screen.UNSAFE_getByType(DateTimePicker).props.onValueChange({}, new Date(2027, 1, 8)),
+  );
   fireEvent.changeText(screen.getByLabelText('Reason'), 'A wedding');
   await press('Submit');
 }
@@ -44,9 +49,12 @@ async function submitOffline() {
   await screen.findByText('Not sent');
 }
 
-async function signInAgain() {
+async function signInAgain(user = TEACHER) {
   await act(async () => store.dispatch(signInExpired()));
-  await act(async () => store.dispatch(profileLoaded(TEACHER)));
+  me.mockReturnValueOnce(user);
+  await act(() =>
+    completeSignIn({ accessToken: 'new', refreshToken: 'new', authSubject: user.authSubject }),
+  );
   await press(/Leave/, 'tab');
 }
 
@@ -81,6 +89,14 @@ test.each([
   expect(await screen.findByText(shown)).toBeOnTheScreen();
   expect(screen.getByText('A wedding')).toBeOnTheScreen();
   expect(apply).toHaveBeenCalledTimes(1);
+});
+
+test('whoever signs in next neither sees nor sends a queued request', async () => {
+  await submitOffline();
+  apply.mockReset().mockResolvedValue({});
+  await signInAgain({ ...TEACHER, id: 'colleague', employeeId: 'colleague' });
+  expect(screen.queryByText('A wedding')).toBeNull();
+  expect(apply).not.toHaveBeenCalled();
 });
 
 test('signing out warns of unsent drafts, then wipes them', async () => {
