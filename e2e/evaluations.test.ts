@@ -169,8 +169,9 @@ test('a cycle starts from an earlier one, for one department, and is edited and 
   await fill(page, { Name: 'Lab review' });
   await press(page, 'Save');
   await expect(seen(page, 'Lab review')).toBeVisible();
+  await press(page, 'Edit cycle');
   await press(page, 'Delete');
-  await page.getByRole('dialog').getByRole('button', { name: 'Delete' }).click();
+  await page.getByRole('dialog', { name: /\?$/ }).getByRole('button', { name: 'Delete' }).click();
   await expect(button(page, 'New cycle')).toBeVisible();
   expect((await admin.try.get(path)).status).toBe(404);
 });

@@ -65,7 +65,7 @@ test('a bursar downloads the register, mends missing bank details and takes the 
   const page = await signIn(school.admin, WIDE);
   await press(page, 'Payroll');
   await press(page, /January 2027.*₹30,000\.00/);
-  await press(page, 'Downloads');
+  await press(page, /^Bank file and reports/);
 
   const register = page.getByRole('group', { name: 'Salary register' });
   expect((await downloaded(page, () => press(register, 'CSV'))).text).toContain('007,Meera Nair');
@@ -79,7 +79,6 @@ test('a bursar downloads the register, mends missing bank details and takes the 
   await press(page, 'Save');
   await expect(seen(page, '•••• 7890')).toBeVisible();
   await page.goBack();
-  await press(page, 'Downloads');
   expect((await downloaded(page, () => press(page, 'Bank file'))).text).toContain(
     '001234567890,,,30000.00',
   );

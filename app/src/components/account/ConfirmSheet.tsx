@@ -32,7 +32,6 @@ export default function ConfirmSheet({ challengeId, onConfirmed, onClose }: Prop
         label="Sign-in code"
         inputMode="numeric"
         autoComplete="one-time-code"
-        onSubmitEditing={form.submit}
       />
     </FormSheet>
   );

@@ -7,7 +7,7 @@ import Fact from '../common/Fact';
 import Section from '../common/Section';
 import Sheet from '../common/Sheet';
 import Stack from '../common/Stack';
-import { showChange } from './showChange';
+import ChangeFact from './ChangeFact';
 
 interface Props {
   entry: TrailEntry;
@@ -32,7 +32,7 @@ export default function EntrySheet({ entry, onClose }: Props): ReactElement {
         <Section title="Details">
           <Card>
             {entry.changes.map((change, index) => (
-              <Fact key={index} label={change.label} value={showChange(change)} />
+              <ChangeFact key={index} change={change} />
             ))}
           </Card>
         </Section>

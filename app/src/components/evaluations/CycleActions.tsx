@@ -24,7 +24,7 @@ function releaseWarning({ stages: { missing }, drafts }: Overview): string {
   return [
     'Each person is notified and can read their scores and comments. A later change shows as an amendment.',
     missing > 0 &&
-      `${plural(missing, 'person has', 'people have')} no score yet, so nothing to release.`,
+      `${plural(missing, 'person has', 'people have')} no score yet, and will get no result.`,
     drafts > 0 && `${plural(drafts, 'unsubmitted form')} will be left out.`,
   ]
     .filter(Boolean)

@@ -3,12 +3,13 @@ import { useWatch } from 'react-hook-form';
 import { cycleFields, type Cycle } from '@school-hr/core/contract/cycles';
 import { addMonths, firstDayOf, lastDayOf, monthOf } from '@school-hr/core/rules/dates';
 import { FULL_WEIGHT, weightOf } from '@school-hr/core/rules/evaluation';
-import { go } from '../../navigation/go';
-import { addCycle, editCycle } from '../../services/evaluations';
+import { go, goBack } from '../../navigation/go';
+import { addCycle, editCycle, removeCycle } from '../../services/evaluations';
 import { useProfile } from '../../store/profile';
 import { newId } from '../../utils/newId';
 import Badge from '../common/Badge';
 import Columns from '../common/Columns';
+import DeleteButton from '../common/DeleteButton';
 import Row from '../common/Row';
 import Text from '../common/Text';
 import FormSheet from '../form/FormSheet';
@@ -44,13 +45,13 @@ function WeightSum({ form }: { form: CycleForm }): ReactElement {
   );
 }
 
-export default function CycleSheet({
-  cycle,
-  onClose,
-}: {
+interface Props {
   cycle?: Cycle;
+  mayDelete?: boolean;
   onClose(): void;
-}): ReactElement {
+}
+
+export default function CycleSheet({ cycle, mayDelete, onClose }: Props): ReactElement {
   const [id] = useState(cycle?.id ?? newId());
   const month = monthOf(useProfile().today);
   const form = useSavingForm({
@@ -88,6 +89,13 @@ export default function CycleSheet({
       <MomentField form={form} name="dueDate" label="Forms due (optional)" clearable />
       <CriteriaField form={form} isNew={!cycle} frozen={cycle?.frozen ?? false} />
       <AudienceFields form={form} />
+      {cycle && mayDelete && (
+        <DeleteButton
+          thing={cycle.name}
+          consequence="Every form in it is deleted too, for good."
+          onDelete={() => removeCycle({ id }).then(goBack)}
+        />
+      )}
     </FormSheet>
   );
 }

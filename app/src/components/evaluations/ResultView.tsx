@@ -2,11 +2,10 @@ import { useState, type ReactElement } from 'react';
 import { go } from '../../navigation/go';
 import { downloadResult, useResult } from '../../services/evaluations';
 import Button from '../common/Button';
-import ButtonRow from '../common/ButtonRow';
 import Callout from '../common/Callout';
 import Loaded from '../common/Loaded';
 import Screen from '../common/Screen';
-import PdfButton from '../shared/PdfButton';
+import PaperButtons from '../shared/PaperButtons';
 import AcknowledgeSheet from './AcknowledgeSheet';
 import EvaluationCard from './EvaluationCard';
 import ResultSummary from './ResultSummary';
@@ -45,15 +44,10 @@ export default function ResultView({ id }: { id: string }): ReactElement {
               />
             ))}
             <Trend results={result.trend} />
-            <ButtonRow>
-              <Button
-                label="Print view"
-                icon="print-outline"
-                look="tinted"
-                onPress={() => go('EvaluationPrint', { id })}
-              />
-              <PdfButton onPress={() => downloadResult({ id })} />
-            </ButtonRow>
+            <PaperButtons
+              onPrintView={() => go('EvaluationPrint', { id })}
+              onPdf={() => downloadResult({ id })}
+            />
             {isAnswering && (
               <AcknowledgeSheet id={id} result={result} onClose={() => setAnswering(false)} />
             )}

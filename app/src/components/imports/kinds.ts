@@ -14,7 +14,7 @@ export const KIND_LOOKS: Record<ImportKind, KindLook> = {
     label: 'Staff',
     title: 'Import staff',
     needs:
-      'A row for each person, with their code, name, join date and monthly gross salary. E-mail, department and bank details are read if they are there.',
+      'A row for each person, with their code, name, join date and monthly gross salary. Department, e-mail and bank details are read if they are there.',
     result: { label: 'Open People', onPress: () => go('People', {}) },
   },
   'leave-balances': {

@@ -3,6 +3,7 @@ import { noticeFields, type Address, type Notice } from '@school-hr/core/contrac
 import { plural } from '@school-hr/core/rules/format';
 import { editNotice, postNotice, removeNotice, useNoticeReach } from '../../services/notices';
 import { skipToken } from '../../services/queries';
+import { useProfile, useReach } from '../../store/profile';
 import { newId } from '../../utils/newId';
 import BranchField from '../calendar/BranchField';
 import DeleteButton from '../common/DeleteButton';
@@ -27,6 +28,11 @@ interface Props {
 
 export default function NoticeSheet({ notice, onClose }: Props): ReactElement {
   const [id] = useState(notice?.id ?? newId);
+  const { branchId: ownBranchId } = useProfile();
+  const reachesAll = useReach('notices.manage') === 'institution';
+  const widest: Address = reachesAll
+    ? { audience: 'all', branchId: null }
+    : { audience: 'branch', branchId: ownBranchId };
   const form = useSavingForm({
     schema: noticeFields,
     defaults: notice
@@ -34,7 +40,7 @@ export default function NoticeSheet({ notice, onClose }: Props): ReactElement {
           ...notice,
           audience: notice.branchId && notice.audience === 'all' ? 'branch' : notice.audience,
         }
-      : { title: '', body: '', audience: 'all', branchId: null },
+      : { title: '', body: '', ...widest },
     save: values =>
       (notice ? editNotice : postNotice)({ ...values, ...asShown(values), id }).then(onClose),
   });
@@ -61,10 +67,10 @@ export default function NoticeSheet({ notice, onClose }: Props): ReactElement {
         form={form}
         name="audience"
         label="Audience"
-        options={AUDIENCES}
+        options={AUDIENCES.filter(({ value }) => reachesAll || value !== 'all')}
         hint="Only people who can sign in are counted."
       />
-      {address.audience !== 'all' && (
+      {reachesAll && address.audience !== 'all' && (
         <BranchField form={form} name="branchId" orAll={address.audience !== 'branch'} />
       )}
       {notice && (

@@ -2,7 +2,7 @@ import type { Audience, Notice } from '@school-hr/core/contract/notices';
 
 export const AUDIENCE_NAMES: Record<Audience, string> = {
   all: 'Everyone',
-  branch: 'A branch',
+  branch: 'Whole branch',
   teachers: 'Teachers',
   students: 'Students',
 };

@@ -5,7 +5,7 @@ import { monthOf } from '@school-hr/core/rules/dates';
 import { describeInstalments } from '@school-hr/core/rules/describePay';
 import { parseMoney, subtract, ZERO } from '@school-hr/core/rules/money';
 import { addAdvance, editAdvance, removeAdvance } from '../../services/paySetup';
-import { useProfile } from '../../store/profile';
+import { useCurrency, useProfile } from '../../store/profile';
 import { newId } from '../../utils/newId';
 import Callout from '../common/Callout';
 import Columns from '../common/Columns';
@@ -18,7 +18,6 @@ import TextField from '../form/TextField';
 import ToggleField from '../form/ToggleField';
 import { useSavingForm } from '../form/useSavingForm';
 import EmployeeField from '../people/EmployeeField';
-import { useCurrency } from './useCurrency';
 
 const schema = advanceFields.extend({ settled: z.boolean() });
 

@@ -6,7 +6,6 @@ import AmountField from '../form/AmountField';
 import ChoiceField from '../form/ChoiceField';
 import NumberField from '../form/NumberField';
 import RowsField from '../form/RowsField';
-import TextField from '../form/TextField';
 import ToggleField from '../form/ToggleField';
 import type { SavingForm } from '../form/useSavingForm';
 
@@ -104,12 +103,7 @@ function SlabFields({ form }: Props): ReactElement {
     >
       {index => (
         <Columns least={100}>
-          <TextField
-            form={form}
-            name={`formula.slabs.${index}.from`}
-            label="Earned pay from"
-            kind="amount"
-          />
+          <AmountField form={form} name={`formula.slabs.${index}.from`} label="Pay from" />
           <AmountField form={form} name={`formula.slabs.${index}.amount`} label="Amount" />
         </Columns>
       )}

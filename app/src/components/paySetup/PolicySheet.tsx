@@ -23,7 +23,7 @@ export default function PolicySheet({
     save: policy => editPaySettings(policy).then(onClose),
   });
   return (
-    <FormSheet title="Payroll settings" form={form} onClose={onClose}>
+    <FormSheet title="Financial year and absence" form={form} onClose={onClose}>
       <ChoiceField
         form={form}
         name="financialYearStart"

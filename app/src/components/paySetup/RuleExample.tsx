@@ -6,10 +6,9 @@ import { countMonths, financialYearOf } from '@school-hr/core/rules/payroll/fina
 import { evaluateExample } from '@school-hr/core/rules/payroll/formulas';
 import { convertAmounts } from '@school-hr/core/rules/payroll/payRules';
 import { usePaySettings } from '../../services/paySetup';
-import { useMoney } from '../../store/profile';
+import { useCurrency, useMoney } from '../../store/profile';
 import Callout from '../common/Callout';
 import type { ExampleMonth } from './ExampleFields';
-import { useCurrency } from './useCurrency';
 
 interface Props {
   rule: PayRuleDraft;

@@ -54,6 +54,8 @@ export default function RuleSheet({ rule, personal, employeeId, onClose }: Props
       ).then(onClose),
   });
   const values = form.watch();
+  const { formula } = values;
+  const followsPay = formula.type === 'fixed' ? formula.prorated : formula.type !== 'yearly';
   const setEnds = (ends: boolean): void =>
     form.setValue('lastMonth', ends ? values.firstMonth : null, { shouldDirty: true });
 
@@ -65,13 +67,13 @@ export default function RuleSheet({ rule, personal, employeeId, onClose }: Props
       onClose={onClose}
     >
       <TextField form={form} name="name" label="Name on the payslip" />
-      {!rule && <ChoiceField form={form} name="kind" label="Kind" options={KINDS} />}
+      {!rule && <ChoiceField form={form} name="kind" label="Kind" options={KINDS} layout="equal" />}
       {!rule && !personal && <BranchField form={form} name="branchId" orAll />}
       {!rule && personal && !employeeId && (
         <EmployeeField form={form} name="employeeId" label="Employee" />
       )}
       <FormulaFields form={form} />
-      <ExampleFields example={example} onChange={setExample} />
+      {followsPay && <ExampleFields example={example} onChange={setExample} />}
       <MonthField
         form={form}
         name="firstMonth"

@@ -12,7 +12,9 @@ import MonthField from '../form/MonthField';
 import SaveFailure from '../form/SaveFailure';
 import { useSavingForm } from '../form/useSavingForm';
 
-export default function GenerateCard({ latest }: { latest?: PayrollRun }): ReactElement {
+/** `runs` are newest first. */
+export default function GenerateCard({ runs }: { runs: readonly PayrollRun[] }): ReactElement {
+  const [latest] = runs;
   const thisMonth = monthOf(useProfile().today);
   const picksBranch = useReach('payroll.manage') === 'institution';
   const form = useSavingForm({
@@ -23,23 +25,36 @@ export default function GenerateCard({ latest }: { latest?: PayrollRun }): React
     },
     save: values => generateDraft(values).then(({ id }) => go('PayrollRun', { id })),
   });
-  const hasEnded = form.watch('month') < thisMonth;
+  const { month, branchId } = form.watch();
+  const existing = runs.find(
+    run => run.month === month && (!picksBranch || run.branchId === branchId),
+  );
+  const unended =
+    month < thisMonth ? undefined : 'It has not ended. Days still to come count as paid.';
   return (
     <Card title="New run">
       <MonthField
         form={form}
         name="month"
         label="Month"
-        hint={hasEnded ? undefined : 'It has not ended. Days still to come count as paid.'}
+        hint={existing ? 'This month has been generated already.' : unended}
       />
       {picksBranch && <BranchField form={form} name="branchId" orAll />}
       <SaveFailure failure={form.failure} />
-      <Button
-        label="Generate draft"
-        icon="calculator-outline"
-        look={latest && latest.state !== 'published' ? 'tinted' : 'solid'}
-        onPress={form.submit}
-      />
+      {existing ? (
+        <Button
+          label="Open its run"
+          look="tinted"
+          onPress={() => go('PayrollRun', { id: existing.id })}
+        />
+      ) : (
+        <Button
+          label="Generate draft"
+          icon="calculator-outline"
+          look={latest && latest.state !== 'published' ? 'tinted' : 'solid'}
+          onPress={form.submit}
+        />
+      )}
     </Card>
   );
 }

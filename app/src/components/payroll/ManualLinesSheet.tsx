@@ -8,10 +8,11 @@ import {
 import { parseMoney, toDecimal, type Currency } from '@school-hr/core/rules/money';
 import { manualLine, netOf } from '@school-hr/core/rules/payroll/lines';
 import { editPayslip } from '../../services/payroll';
-import { useMoney } from '../../store/profile';
+import { useCurrency, useMoney } from '../../store/profile';
+import { SPACE, themed } from '../../theme';
 import Columns from '../common/Columns';
 import Fact from '../common/Fact';
-import Section from '../common/Section';
+import Stack from '../common/Stack';
 import Text from '../common/Text';
 import AmountField from '../form/AmountField';
 import ChoiceField from '../form/ChoiceField';
@@ -20,7 +21,6 @@ import NumberField from '../form/NumberField';
 import RowsField from '../form/RowsField';
 import TextField from '../form/TextField';
 import { useSavingForm } from '../form/useSavingForm';
-import { useCurrency } from '../paySetup/useCurrency';
 
 const KINDS = [
   { value: 'allowance', label: 'Allowance', icon: 'add' },
@@ -51,6 +51,7 @@ interface Props {
 }
 
 export default function ManualLinesSheet({ payslip, onSaved, onClose }: Props): ReactElement {
+  const styles = useStyles();
   const money = useMoney();
   const currency = useCurrency();
   const existing = payslip.manualLines.map(line => ({ ...blank(), ...line }));
@@ -69,7 +70,7 @@ export default function ManualLinesSheet({ payslip, onSaved, onClose }: Props): 
       <Text tone="quiet">{`Allowances and deductions for ${payslip.name}, in this month only.`}</Text>
       <RowsField form={form} name="manualLines" thing="line" most={MOST_MANUAL_LINES} blank={blank}>
         {index => (
-          <Section title={`Line ${index + 1}`}>
+          <Stack gap="sm" style={styles.line}>
             <TextField
               form={form}
               name={`manualLines.${index}.label`}
@@ -96,9 +97,13 @@ export default function ManualLinesSheet({ payslip, onSaved, onClose }: Props): 
                 placeholder="1"
               />
             </Columns>
-          </Section>
+          </Stack>
         )}
       </RowsField>
     </FormSheet>
   );
 }
+
+const useStyles = themed(palette => ({
+  line: { paddingBottom: SPACE.lg, borderBottomWidth: 1, borderColor: palette.border },
+}));

@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import type { PayrollRun } from '@school-hr/core/contract/payroll';
-import type { LooseEnds } from '@school-hr/core/contract/payrollRuns';
+import type { Concern, LooseEnds } from '@school-hr/core/contract/payrollRuns';
 import { plural } from '@school-hr/core/rules/format';
 import { useLooseEnds, useRunReview } from '../../services/payroll';
 import type { Tone } from '../../theme';
@@ -32,16 +32,16 @@ const ALL_CLEAR: Matter = {
 
 export default function NeedsALook({
   run,
-  onShowFlagged,
+  onShow,
 }: {
   run: PayrollRun;
-  onShowFlagged(): void;
-}): ReactElement {
+  onShow(concern: Concern): void;
+}): ReactElement | null {
   const [sheet, setSheet] = useState<'openItems' | keyof LooseEnds>();
   const review = useRunReview({ id: run.id });
   const ends = useLooseEnds({ id: run.id }).data;
   const { outdated, undecided = 0, paidForNow = 0, concerns } = review.data ?? {};
-  const flagged = concerns?.flagged ?? 0;
+  const { flagged = 0, absences = 0, bank: newAccounts = 0 } = concerns ?? {};
   const missed = ends?.missedMonths.count ?? 0;
   const debtors = ends?.debts.count ?? 0;
   const close = (): void => setSheet(undefined);
@@ -52,7 +52,9 @@ export default function NeedsALook({
       icon: 'hourglass-outline',
       tone: 'amber',
       title: plural(undecided, 'open item'),
-      hint: 'Decide each, or pay them for now.',
+      hint: run.canManage
+        ? 'Decide each, or pay them for now.'
+        : 'Each could still change someone’s pay.',
       onPress: () => setSheet('openItems'),
     },
     {
@@ -69,7 +71,23 @@ export default function NeedsALook({
       tone: 'red',
       title: plural(flagged, 'negative net'),
       hint: 'Change the lines before you finalize.',
-      onPress: onShowFlagged,
+      onPress: () => onShow('flagged'),
+    },
+    {
+      applies: absences,
+      icon: 'calendar-clear-outline',
+      tone: 'red',
+      title: `Absence deducted from ${plural(absences, 'payslip')}`,
+      hint: 'Correct any day that is wrong.',
+      onPress: () => onShow('absences'),
+    },
+    {
+      applies: newAccounts,
+      icon: 'card-outline',
+      tone: 'orange',
+      title: plural(newAccounts, 'new bank account'),
+      hint: 'Make sure of each before money goes to it.',
+      onPress: () => onShow('bank'),
     },
     {
       applies: outdated,
@@ -96,6 +114,9 @@ export default function NeedsALook({
     },
   ];
   const matters = possible.filter(matter => matter.applies);
+  if (matters.length === 0 && run.headcount === 0) {
+    return null;
+  }
   return (
     <Section title="Needs a look">
       <Loaded query={review}>

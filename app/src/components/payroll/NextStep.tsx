@@ -69,6 +69,7 @@ export default function NextStep({ run }: { run: PayrollRun }): ReactElement {
           label="Finalize"
           icon="lock-closed-outline"
           look={review?.outdated ? 'plain' : 'solid'}
+          disabled={run.headcount === 0}
           onPress={finalize}
         />
       </ButtonRow>

@@ -76,8 +76,10 @@ export default function OpenItemsSheet({
         />
       ) : (
         <Text tone="quiet">
-          Each of these could still change someone’s pay. Open one to decide it, or pay the days for
-          now: a later decision is settled in the next run.
+          Each of these could still change someone’s pay. Open one to decide it
+          {run.canManage
+            ? ', or pay the days for now: a later decision is settled in the next run.'
+            : '.'}
         </Text>
       )}
       <Stack gap="sm">

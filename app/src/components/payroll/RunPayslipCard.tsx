@@ -7,7 +7,8 @@ import Row from '../common/Row';
 import Stack from '../common/Stack';
 import type { Column } from '../common/TableRow';
 import Text from '../common/Text';
-import { Amount, moneyColumns, totalsNamed } from './moneyColumns';
+import TotalFacts from '../payslips/TotalFacts';
+import { Amount, moneyColumns } from './moneyColumns';
 import NetChange from './NetChange';
 
 const MOVEMENTS = { joined: 'Joiner', left: 'Leaver', former: 'Arrears only' };
@@ -59,9 +60,6 @@ export default function RunPayslipCard({
   payslip: RunPayslip;
   onPress(): void;
 }): ReactElement {
-  const parts = totalsNamed(['gross', 'allowances', 'lopDeduction', 'otherDeductions']).filter(
-    ({ field }) => Number(payslip[field]) !== 0,
-  );
   return (
     <Card onPress={onPress}>
       <Row>
@@ -69,16 +67,9 @@ export default function RunPayslipCard({
         <Payee payslip={payslip} />
         <Amount totals={payslip} field="net" />
       </Row>
-      <Row wrap>
-        {parts.map(({ field, label }) => (
-          <Stack key={field} gap="none">
-            <Text kind="caption" tone="quiet">
-              {label}
-            </Text>
-            <Amount totals={payslip} field={field} />
-          </Stack>
-        ))}
-      </Row>
+      <Stack gap="xs">
+        <TotalFacts totals={payslip} />
+      </Stack>
       {payslip.change && <NetChange change={payslip.change} brief />}
     </Card>
   );

@@ -22,10 +22,6 @@ export default function RunPayslipSheet({ payslip, onEdited, onClose }: Props): 
   const { id, employeeId, month, change } = payslip;
   const money = useMoney();
   const [isEditing, setEditing] = useState(false);
-  const leaveFor: typeof go = (name, params) => {
-    onClose();
-    go(name, params);
-  };
 
   if (isEditing) {
     return (
@@ -63,20 +59,15 @@ export default function RunPayslipSheet({ payslip, onEdited, onClose }: Props): 
           label="Attendance"
           look="plain"
           size="small"
-          onPress={() => leaveFor('MyAttendance', { employeeId, month })}
+          onPress={() => go('MyAttendance', { employeeId, month })}
         />
         <Button
-          label="Pay details"
+          label="Salary"
           look="plain"
           size="small"
-          onPress={() => leaveFor('EmployeePay', { employeeId })}
+          onPress={() => go('EmployeePay', { employeeId })}
         />
-        <Button
-          label="Payslip"
-          look="plain"
-          size="small"
-          onPress={() => leaveFor('Payslip', { id })}
-        />
+        <Button label="Payslip" look="plain" size="small" onPress={() => go('Payslip', { id })} />
       </Columns>
     </Sheet>
   );

@@ -1,11 +1,9 @@
-import { useState, type ReactElement } from 'react';
+import { type ReactElement } from 'react';
 import type { PayrollRun } from '@school-hr/core/contract/payroll';
 import { go } from '../../navigation/go';
 import { ask } from '../../platform/dialog';
 import { discardDraft } from '../../services/payroll';
 import IconButton from '../common/IconButton';
-import Sheet from '../common/Sheet';
-import RunExports from '../payslips/RunExports';
 
 const DISCARD = {
   title: 'Discard this draft?',
@@ -21,21 +19,19 @@ async function discard(id: string): Promise<void> {
   }
 }
 
+interface Props {
+  run: PayrollRun;
+  onDownloads(): void;
+}
+
 /** The header's buttons. */
-export default function RunTools({ run }: { run: PayrollRun }): ReactElement {
-  const [isExporting, setExporting] = useState(false);
-  const close = (): void => setExporting(false);
+export default function RunTools({ run, onDownloads }: Props): ReactElement {
   return (
     <>
       {run.canManage && run.state === 'draft' && (
         <IconButton icon="trash-outline" label="Discard draft" onPress={() => discard(run.id)} />
       )}
-      <IconButton icon="download-outline" label="Downloads" onPress={() => setExporting(true)} />
-      {isExporting && (
-        <Sheet title="Downloads" onClose={close}>
-          <RunExports run={run} onLeave={close} />
-        </Sheet>
-      )}
+      <IconButton icon="download-outline" label="Downloads" onPress={onDownloads} />
     </>
   );
 }

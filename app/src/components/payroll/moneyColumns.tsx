@@ -24,14 +24,11 @@ export function Amount({ totals, field }: { totals: PayTotals; field: Total }): 
   );
 }
 
-export const totalsNamed = (fields: readonly Total[]): typeof TOTALS =>
-  TOTALS.filter(({ field }) => fields.includes(field));
-
 export function moneyColumns<Item>(
   fields: readonly Total[],
   totalsOf: (item: Item) => PayTotals,
 ): Column<Item>[] {
-  return totalsNamed(fields).map(({ field, label }) => ({
+  return TOTALS.filter(({ field }) => fields.includes(field)).map(({ field, label }) => ({
     title: label,
     align: 'right',
     cell: item => <Amount totals={totalsOf(item)} field={field} />,

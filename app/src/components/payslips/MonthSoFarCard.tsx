@@ -74,7 +74,8 @@ export default function MonthSoFarCard({ months, employeeId }: Props): ReactElem
       )}
       <Fact label="Estimated net pay" value={money(net)} />
       <Text kind="caption" tone="quiet">
-        Days still to come count as paid. One-off additions and deductions are not included.
+        {month === thisMonth && 'Days still to come count as paid. '}
+        One-off additions and deductions are not included.
       </Text>
     </Card>
   );

@@ -2,9 +2,9 @@ import { useState, type ReactElement } from 'react';
 import type { TrailEntry, TrailFilter } from '@school-hr/core/contract/auditTrail';
 import { inWords } from '@school-hr/core/rules/auditWords';
 import { formatDate } from '@school-hr/core/rules/format';
+import { showChange } from '../../components/auditTrail/ChangeFact';
 import EntrySheet from '../../components/auditTrail/EntrySheet';
 import FilterSheet from '../../components/auditTrail/FilterSheet';
-import { showChange } from '../../components/auditTrail/showChange';
 import Avatar from '../../components/common/Avatar';
 import Badge from '../../components/common/Badge';
 import Button from '../../components/common/Button';
@@ -42,7 +42,10 @@ const COLUMNS: Column<TrailEntry>[] = [
     title: 'Details',
     flex: 1.8,
     cell: entry =>
-      entry.changes.map(change => `${change.label}: ${showChange(change)}`).join(' · '),
+      entry.changes
+        .filter(change => showChange(change) !== entry.about)
+        .map(change => `${change.label}: ${showChange(change)}`)
+        .join(' · '),
   },
 ];
 
@@ -82,7 +85,7 @@ export default function AuditTrailScreen({ kind, employeeId, until }: Params): R
   );
   return (
     <Screen title="Audit trail" fixed broad>
-      <PagedList
+      <PagedList<TrailEntry>
         list={useTrail(filter)}
         header={header}
         empty={{
@@ -90,7 +93,7 @@ export default function AuditTrailScreen({ kind, employeeId, until }: Params): R
           title: 'No entries',
           hint: 'Try a later date, or clear the filter.',
         }}
-        table={{ columns: COLUMNS, onPress: entry => setOpened(entry) }}
+        table={{ columns: COLUMNS, onPress: setOpened }}
         renderRow={entry => (
           <ListRow
             title={entry.about ? `${entry.title}: ${entry.about}` : entry.title}

@@ -3,19 +3,17 @@ import { formatCount, plural } from '@school-hr/core/rules/format';
 import BranchFilter from '../../components/calendar/BranchFilter';
 import Awaiting from '../../components/common/Awaiting';
 import Columns from '../../components/common/Columns';
-import DeleteButton from '../../components/common/DeleteButton';
 import IconButton from '../../components/common/IconButton';
 import IconDisc from '../../components/common/IconDisc';
 import ListRow from '../../components/common/ListRow';
 import Loaded from '../../components/common/Loaded';
 import Screen from '../../components/common/Screen';
-import Stack from '../../components/common/Stack';
 import CycleActions from '../../components/evaluations/CycleActions';
 import CycleCharts from '../../components/evaluations/CycleCharts';
 import CycleProgress from '../../components/evaluations/CycleProgress';
 import CycleSheet from '../../components/evaluations/CycleSheet';
-import { go, goBack, useSetParams } from '../../navigation/go';
-import { removeCycle, useOverview, useScoringProgress } from '../../services/evaluations';
+import { go, useSetParams } from '../../navigation/go';
+import { useOverview, useScoringProgress } from '../../services/evaluations';
 
 interface Params {
   id: string;
@@ -35,6 +33,7 @@ export default function CycleScreen({ id, branchId }: Params): ReactElement {
     );
   }
   const { cycle, toDo, done } = progress.data;
+  const stages = overviewQuery.data?.stages;
   const edit = cycle.may.edit && cycle.state === 'open' && (
     <IconButton icon="create-outline" label="Edit cycle" onPress={() => setEditing(true)} />
   );
@@ -69,19 +68,16 @@ export default function CycleScreen({ id, branchId }: Params): ReactElement {
             </Columns>
             <CycleActions cycle={cycle} overview={overview} branchId={branchId} />
             <CycleCharts overview={overview} />
-            {cycle.may.edit && overview.stages.released + overview.stages.acknowledged === 0 && (
-              <Stack align="flex-end">
-                <DeleteButton
-                  thing={cycle.name}
-                  consequence="Every form in it is deleted too, for good."
-                  onDelete={() => removeCycle({ id }).then(goBack)}
-                />
-              </Stack>
-            )}
           </>
         )}
       </Loaded>
-      {isEditing && <CycleSheet cycle={cycle} onClose={() => setEditing(false)} />}
+      {isEditing && (
+        <CycleSheet
+          cycle={cycle}
+          mayDelete={stages && stages.released + stages.acknowledged === 0}
+          onClose={() => setEditing(false)}
+        />
+      )}
     </Screen>
   );
 }

@@ -49,7 +49,7 @@ export default function PayRulesScreen({ audience = 'shared' }: Params): ReactEl
           title: personal ? 'No personal rules' : 'No shared rules',
           hint: personal
             ? 'Add a rule for one person, such as their income-tax withholding.'
-            : 'An Admin can add a rule for everyone or for a branch, such as a provident fund.',
+            : `${mayAdd ? 'Add' : 'An Admin can add'} a rule for everyone or for a branch, such as a provident fund.`,
         }}
         renderRow={rule => <RuleCard rule={rule} showsWho onEdit={() => setSheet({ rule })} />}
       />

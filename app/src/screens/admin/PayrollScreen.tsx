@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import type { PayrollRun } from '@school-hr/core/contract/payroll';
+import { monthOf } from '@school-hr/core/rules/dates';
 import { formatCount, formatMonth, plural } from '@school-hr/core/rules/format';
 import Badge from '../../components/common/Badge';
 import Button from '../../components/common/Button';
@@ -17,6 +18,7 @@ import { RUN_LOOKS, scopeOf } from '../../components/payroll/runLooks';
 import TotalFacts from '../../components/payslips/TotalFacts';
 import { go } from '../../navigation/go';
 import { useRuns } from '../../services/payroll';
+import { useProfile } from '../../store/profile';
 import { useIsWide } from '../../theme';
 
 const COLUMNS: Column<PayrollRun>[] = [
@@ -47,9 +49,12 @@ function RunRow({ run }: { run: PayrollRun }): ReactElement {
 
 export default function PayrollScreen(): ReactElement {
   const isWide = useIsWide();
+  const thisMonth = monthOf(useProfile().today);
   const runs = useRuns({});
   const [latest] = runs.data ?? [];
-  const current = runs.data?.find(run => run.state !== 'published') ?? latest;
+  const unpublished = runs.data?.filter(run => run.state !== 'published') ?? [];
+  const current =
+    unpublished.filter(run => run.state === 'draft').at(-1) ?? unpublished[0] ?? latest;
   const header = runs.data && (
     <>
       <Columns least={320}>
@@ -62,7 +67,7 @@ export default function PayrollScreen(): ReactElement {
             )}
           </RunCard>
         )}
-        <GenerateCard key={latest?.month} latest={latest} />
+        <GenerateCard key={`${thisMonth} ${latest?.month}`} runs={runs.data} />
       </Columns>
       <ListHeading title="Runs">
         <Button

@@ -14,6 +14,7 @@ import { applicantCount, VACANCY_STATES } from '../../components/recruitment/sta
 import VacancySheet from '../../components/recruitment/VacancySheet';
 import { go, useSetParams } from '../../navigation/go';
 import { useVacancies } from '../../services/recruitment';
+import { useReach } from '../../store/profile';
 
 interface Params {
   branchId?: string;
@@ -22,6 +23,7 @@ interface Params {
 
 export default function VacanciesScreen({ branchId, show: state = 'open' }: Params): ReactElement {
   const setParams = useSetParams<Params>();
+  const seesBranches = useReach('recruitment.manage') === 'institution';
   const [isAdding, setAdding] = useState(false);
   const header = (
     <>
@@ -53,9 +55,9 @@ export default function VacanciesScreen({ branchId, show: state = 'open' }: Para
           <ListRow
             title={vacancy.title}
             details={[
-              vacancy.branchName,
               plural(applicantCount(vacancy), 'applicant'),
               `Until ${formatDate(vacancy.closes)}`,
+              seesBranches && vacancy.branchName,
             ]}
             leading={<IconDisc icon="briefcase-outline" />}
             onPress={() => go('Vacancy', { id: vacancy.id })}

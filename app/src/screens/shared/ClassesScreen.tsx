@@ -65,7 +65,7 @@ export default function ClassesScreen({ q, branchId }: Params): ReactElement {
             title={name}
             details={[
               plural(students, 'student'),
-              manages && branchName,
+              manages === 'institution' && branchName,
               manages && (teachers.map(teacher => teacher.name).join(', ') || 'No teacher'),
             ]}
             leading={<IconDisc icon="school-outline" />}

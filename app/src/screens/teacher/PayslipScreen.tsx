@@ -1,8 +1,6 @@
 import type { ReactElement } from 'react';
 import type { PayslipDetail } from '@school-hr/core/contract/payslips';
 import { formatMonth } from '@school-hr/core/rules/format';
-import Button from '../../components/common/Button';
-import ButtonRow from '../../components/common/ButtonRow';
 import Callout from '../../components/common/Callout';
 import Card from '../../components/common/Card';
 import Fact from '../../components/common/Fact';
@@ -14,7 +12,7 @@ import Text from '../../components/common/Text';
 import MoneyCard from '../../components/payslips/MoneyCard';
 import PayLines from '../../components/payslips/PayLines';
 import TotalFacts from '../../components/payslips/TotalFacts';
-import PdfButton from '../../components/shared/PdfButton';
+import PaperButtons from '../../components/shared/PaperButtons';
 import { go } from '../../navigation/go';
 import { downloadPayslip, usePayslip } from '../../services/payslips';
 import { useMoney } from '../../store/profile';
@@ -36,15 +34,10 @@ function YearToDate({ year }: { year: PayslipDetail['yearToDate'] }): ReactEleme
 export default function PayslipScreen({ id }: { id: string }): ReactElement {
   const query = usePayslip({ id });
   const footer = query.data && (
-    <ButtonRow>
-      <Button
-        label="Print view"
-        icon="print-outline"
-        look="tinted"
-        onPress={() => go('PayslipPrint', { id })}
-      />
-      <PdfButton onPress={() => downloadPayslip({ id })} />
-    </ButtonRow>
+    <PaperButtons
+      onPrintView={() => go('PayslipPrint', { id })}
+      onPdf={() => downloadPayslip({ id })}
+    />
   );
   return (
     <Screen title="Payslip" footer={footer}>

@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { ID_PATTERN } from '@school-hr/core/rules/auditWords';
+import { ID_PATTERN } from '@school-hr/core/rules/auditChanges';
 import { newSchool, server } from '../../../test/harness';
 import { CAST } from '../../demo/cast';
 import { makeUpSchool } from '../../demo/school';

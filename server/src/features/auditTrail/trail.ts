@@ -3,10 +3,10 @@ import type { Page } from '@school-hr/core/contract/fields';
 import {
   describeChanges,
   ID_PATTERN,
-  inWords,
   type Fields,
   type Glossary,
-} from '@school-hr/core/rules/auditWords';
+} from '@school-hr/core/rules/auditChanges';
+import { inWords } from '@school-hr/core/rules/auditWords';
 import { addDays } from '@school-hr/core/rules/dates';
 import { instantOf, wallClock } from '@school-hr/core/rules/zone';
 import type { ScopedWork } from '../../access/scope';

@@ -5,19 +5,18 @@ import { downloadReport } from '../../services/payrollExports';
 import DownloadButton from '../common/DownloadButton';
 import Row from '../common/Row';
 import Section from '../common/Section';
+import Sheet from '../common/Sheet';
 import Text from '../common/Text';
 import BankTransfer from './BankTransfer';
 
-export interface RunExportsProps {
-  run: Pick<PayrollRun, 'id' | 'state'>;
-  /** Called before another screen opens, so that a sheet can close. */
-  onLeave?(): void;
+interface Props {
+  run: PayrollRun;
+  onClose(): void;
 }
 
-/** A run's downloads, for a card or a sheet. */
-export default function RunExports({ run, onLeave }: RunExportsProps): ReactElement {
+export default function DownloadsSheet({ run, onClose }: Props): ReactElement {
   return (
-    <>
+    <Sheet title="Downloads" onClose={onClose}>
       <Section title="Reports">
         {RUN_REPORTS.map(report => (
           <Row key={report} gap="sm" role="group" aria-label={REPORT_TITLES[report]}>
@@ -30,8 +29,8 @@ export default function RunExports({ run, onLeave }: RunExportsProps): ReactElem
         ))}
       </Section>
       <Section title="Bank transfer">
-        <BankTransfer run={run} onLeave={onLeave} />
+        <BankTransfer run={run} />
       </Section>
-    </>
+    </Sheet>
   );
 }

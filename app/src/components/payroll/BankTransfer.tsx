@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import type { PayrollRun } from '@school-hr/core/contract/payroll';
 import { plural } from '@school-hr/core/rules/format';
 import { go } from '../../navigation/go';
 import { downloadTransferFile, useTransferSummary } from '../../services/payrollExports';
@@ -9,14 +10,9 @@ import ListRow from '../common/ListRow';
 import Loaded from '../common/Loaded';
 import Row from '../common/Row';
 import Text from '../common/Text';
-import type { RunExportsProps } from './RunExports';
 
-export default function BankTransfer({ run, onLeave }: RunExportsProps): ReactElement {
+export default function BankTransfer({ run }: { run: PayrollRun }): ReactElement {
   const money = useMoney();
-  function openPay(employeeId: string): void {
-    onLeave?.();
-    go('EmployeePay', { employeeId });
-  }
   return (
     <Loaded query={useTransferSummary({ id: run.id })}>
       {({ people, total, unbanked, unbankedCount }) => (
@@ -46,7 +42,7 @@ export default function BankTransfer({ run, onLeave }: RunExportsProps): ReactEl
                   key={employeeId}
                   title={name}
                   details={[code, money(net)]}
-                  onPress={() => openPay(employeeId)}
+                  onPress={() => go('EmployeePay', { employeeId })}
                 />
               ))}
               {unbankedCount > unbanked.length && (
