@@ -9,6 +9,12 @@ export default defineConfig(({ mode }) => ({
   define: { __DEV__: String(mode !== 'production'), global: 'globalThis' },
   resolve: { extensions, alias: [{ find: /^react-native$/, replacement: 'react-native-web' }] },
   optimizeDeps: { rolldownOptions: { resolve: { extensions } } },
-  build: { outDir: '../dist/web', emptyOutDir: true, chunkSizeWarningLimit: 1200 },
+  build: {
+    outDir: '../dist/web',
+    emptyOutDir: true,
+    chunkSizeWarningLimit: 1200,
+    // web/main.tsx imports Home on purpose.
+    rolldownOptions: { checks: { ineffectiveDynamicImport: false } },
+  },
   server: { proxy: { '/api': 'http://127.0.0.1:3000' } },
 }));

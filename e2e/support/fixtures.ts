@@ -9,6 +9,7 @@ import { foundSchool, readingAt, type School } from '../../server/test/school';
 import { startServer, type TestServer } from '../../server/test/server';
 
 export { expect };
+export const PHONE = { viewport: { width: 390, height: 844 } };
 export const WIDE = { viewport: { width: 1280, height: 800 } };
 
 interface Fixtures {

@@ -38,8 +38,9 @@ export default function MomentInput({
     value: read(offered),
     minimumDate: min ? read(min) : undefined,
     maximumDate: max ? read(max) : undefined,
-    onValueChange: (_event: unknown, picked: Date): void =>
-      onChange(format(picked, PATTERNS[mode])),
+    onValueChange(_event: unknown, picked: Date): void {
+      onChange(format(picked, PATTERNS[mode]));
+    },
   };
 
   function open(): void {
