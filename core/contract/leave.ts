@@ -4,7 +4,7 @@ import { byId, date, flag, id, month, pageOf, paging, prose, reason } from './fi
 import { leaveYear } from './leaveTypes';
 import { route } from './route';
 
-export const LONGEST_LEAVE_DAYS = 731;
+const LONGEST_LEAVE_DAYS = 731;
 
 const state = z.enum(['pending', 'approved', 'rejected', 'cancelled']);
 const half = z.enum(['first', 'second']);

@@ -7,7 +7,7 @@ import { connectToPostgres } from '../src/db/postgres';
 import { emptyCluster } from './emptyCluster';
 
 /** A new database on the PostgreSQL at `serverUrl`. */
-export async function createDatabase(serverUrl: string) {
+async function createDatabase(serverUrl: string) {
   async function administer(statement: string) {
     const client = new pg.Client(serverUrl);
     await client.connect();

@@ -31,7 +31,7 @@ const CURSORS = [
 ];
 const JSON_TEXTS = ['{', 'null', '[1]', '{"__proto__":1}', '{"constructor":"x"}', '{"code":249}'];
 
-export const SPOILED: unknown[] = [
+const SPOILED: unknown[] = [
   ...WRONG_TYPES,
   ...NUMBERS,
   ...AMOUNTS,

@@ -3,8 +3,7 @@ import type { Feature } from '../../feature';
 import { listeners } from './listeners';
 import { endpoints } from './routes';
 
-export { openingsThatChange, setOpeningBalances, type Opening } from './adjustments';
-export { balancesOf } from './balances';
+export { openingsThatChange, setOpeningBalances } from './adjustments';
 export { leaveDaysChanged } from './events';
 export { PENDING_LEAVE } from './pending';
 export { loadLeaveTypes } from './policy';
