@@ -4,6 +4,7 @@ import { payrollOf } from '../server/test/payroll';
 import { uniqueEmail } from '../server/test/school';
 import { button, expect, fill, openTab, press, seen, standAt, test } from './support/fixtures';
 import { openLeave, typeRequest } from './support/leave';
+import { withPatience } from './support/patience';
 import { give } from './support/scores';
 
 test('1. Empty start: the first teacher is in People, and the Dashboard shows 1 absent', async ({
@@ -41,7 +42,7 @@ test('1. Empty start: the first teacher is in People, and the Dashboard shows 1 
 test('2. Late check-in: 50 m from campus at 09:15 is Late', async ({ school, signIn }) => {
   const teacher = await school.hire();
   school.setClock('2027-02-01 09:15');
-  const page = await signIn(teacher);
+  const page = await withPatience(await signIn(teacher));
   await standAt(page, 50);
 
   await press(page, 'Check in');
@@ -55,7 +56,7 @@ test('3. Outside campus: 800 m away is Outside campus, with a correction on offe
 }) => {
   const teacher = await school.hire();
   school.setClock('2027-02-01 09:00');
-  const page = await signIn(teacher);
+  const page = await withPatience(await signIn(teacher));
   await standAt(page, 800);
 
   await press(page, 'Check in');
@@ -93,6 +94,7 @@ test('5. Leave approval: three approved days leave 7, are on leave and notify th
   await press(page, 'Submit');
   await expect(seen(page, 'Pending')).toBeVisible();
 
+  await withPatience(page);
   const office = await signIn(head);
   await openTab(office, 'Approvals');
   await press(office, /Kavitha Raman/);

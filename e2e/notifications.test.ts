@@ -2,6 +2,7 @@ import type { Page } from '@playwright/test';
 import type { School } from '../server/test/school';
 import type { TestServer } from '../server/test/server';
 import { button, expect, openTab, press, seen, test } from './support/fixtures';
+import { withPatience } from './support/patience';
 
 const postNotice = (school: School, title: string) =>
   school.admin.post('/notices', { title, body: `All about ${title}.`, audience: 'all' });
@@ -23,7 +24,8 @@ test('a request reaches the approver’s open list, and the decision reaches the
   });
   const head = await school.hire({ role: 'branch_admin' });
   const teacher = await school.hire({ name: 'Meera Nair' });
-  const [office, phone] = [await signIn(head), await signIn(teacher)];
+  const office = await withPatience(await signIn(head));
+  const phone = await withPatience(await signIn(teacher));
   await openTab(office, 'Approvals');
   await listening(server, head);
   await listening(server, teacher);
@@ -74,7 +76,7 @@ test('a banner leaves the header free, and can be dismissed', async ({
   signIn,
 }) => {
   const teacher = await school.hire();
-  const page = await signIn(teacher);
+  const page = await withPatience(await signIn(teacher));
   const menu = (await button(page, 'Account menu').boundingBox())!;
   await listening(server, teacher);
 

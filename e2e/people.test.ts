@@ -1,6 +1,18 @@
-import { issueSetupLink } from '../server/src/features/accounts';
+import { addInstitution, issueSetupLink } from '../server/src/features/accounts';
+import { uniqueEmail } from '../server/test/school';
 import { startServer } from '../server/test/server';
-import { button, choose, expect, fill, press, seen, standAt, test, WIDE } from './support/fixtures';
+import {
+  button,
+  choose,
+  expect,
+  fill,
+  openTab,
+  press,
+  seen,
+  standAt,
+  test,
+  WIDE,
+} from './support/fixtures';
 
 test('the one-time link sets up an institution and signs its Admin in', async ({ page }) => {
   const fresh = await startServer();
@@ -58,4 +70,54 @@ test('an Admin finds, edits, invites, deactivates and deletes an employee', asyn
   await press(page, 'Delete');
   await page.getByRole('dialog').getByRole('button', { name: 'Delete' }).click();
   await expect(page.getByRole('radio', { name: 'Inactive 0' })).toBeVisible();
+});
+
+test('an Admin who begins with People adds the branch on the way, and is reminded to invite', async ({
+  server,
+  signIn,
+}) => {
+  const [adminEmail, email] = [uniqueEmail(), uniqueEmail()];
+  await addInstitution(server.runtime, {
+    name: 'New School',
+    timezone: 'UTC',
+    currency: 'INR',
+    adminName: 'Asha',
+    adminEmail,
+  });
+  const page = await signIn({ email: adminEmail });
+  await openTab(page, 'People');
+  await press(page, 'Add employee');
+  await fill(page, {
+    Name: 'Meera Nair',
+    'E-mail': email,
+    'Employee code': 'T1',
+    'Monthly gross salary (INR)': '30,000',
+  });
+
+  await press(page, 'Add the first branch');
+  await fill(page, { 'Campus centre': '13.08, 80.27', Name: 'Main Campus' });
+  await press(page, 'Save');
+  await expect(page.getByLabel('Campus centre')).toHaveCount(0);
+  await expect(page.getByRole('radio', { name: 'Main Campus' })).toBeChecked();
+  await press(page, 'Save');
+  await expect(button(page, /Meera Nair/)).toBeVisible();
+
+  await openTab(page, 'Dashboard');
+  await expect(seen(page, '1 person has yet to sign in')).toBeVisible();
+  await press(page, 'Invite');
+  await press(page, 'Send');
+  await expect.poll(() => server.mails.at(-1).to).toBe(email);
+});
+
+test('a Branch Admin’s own record offers only what they may change', async ({ school, signIn }) => {
+  const head = await school.hire({ role: 'branch_admin' });
+  const page = await signIn(head);
+  await page.goto(`/people/${head.id}`);
+  await press(page, 'Edit');
+  await fill(page, { Designation: 'Principal' });
+  await expect(page.getByLabel(/salary|E-mail|Join date|Status/)).toHaveCount(0);
+  await press(page, 'Save');
+
+  await expect(seen(page, 'Principal')).toBeVisible();
+  await expect(button(page, /^(Deactivate|Delete)$/)).toHaveCount(0);
 });

@@ -41,6 +41,14 @@ export const person = z.object({
 });
 export type Person = z.infer<typeof person>;
 
+const personInFull = person.extend({
+  mayDecide: z.boolean().describe('Whether the user may change their salary, dates and schedule'),
+  mayManageAccount: z
+    .boolean()
+    .describe('Whether the user may change their e-mail; branch and status need both'),
+});
+export type PersonInFull = z.infer<typeof personInFull>;
+
 export const personFields = z.object({
   name: line(),
   email: email.nullish(),
@@ -99,7 +107,7 @@ export const peopleRoutes = {
     summary: 'One employee',
     action: 'people.read',
     input: byId,
-    output: person,
+    output: personInFull,
   }),
   edit: route({
     method: 'PATCH',

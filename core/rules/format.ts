@@ -47,6 +47,11 @@ export function formatRange(start: IsoDate, end: IsoDate): string {
   return `${sameYear ? formatDayMonth(start) : formatDate(start)} – ${formatDate(end)}`;
 }
 
+/** A range, or a lone date with its weekday. */
+export function formatDays(start: IsoDate, end: IsoDate): string {
+  return start === end ? formatDay(start) : formatRange(start, end);
+}
+
 /** "₹1,20,000.00" from the API's "120000.00". */
 export function formatMoney(decimal: string, currency: string): string {
   const grouped = decimal

@@ -2,7 +2,7 @@ import { peopleRoutes, type Person } from '@school-hr/core/contract/people';
 import { defineCommand } from './commands';
 import { defineList, defineQuery } from './queries';
 
-const withoutPay = (person: Person): Person => ({ ...person, grossMonthly: '' });
+const withoutPay = <Kept extends Person>(person: Kept): Kept => ({ ...person, grossMonthly: '' });
 
 export const usePeople = defineList(peopleRoutes.list, withoutPay);
 export const usePerson = defineQuery(peopleRoutes.get, withoutPay);

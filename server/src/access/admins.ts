@@ -68,8 +68,12 @@ export function standsAlone(role: Role): boolean {
 }
 
 /** Only an Admin grants an admin role or touches an admin's account. */
+export function mayManageAccount({ actor }: SignedInWork, role: Role): boolean {
+  return reachOf(actor.role, isAdminRole(role) ? 'admins.manage' : 'people.manage') !== undefined;
+}
+
 export function assertMayManageAccount(work: SignedInWork, ...roles: Role[]): void {
-  if (roles.some(isAdminRole) && !reachOf(work.actor.role, 'admins.manage')) {
+  if (!roles.every(role => mayManageAccount(work, role))) {
     throw forbidden('Only an Admin can grant an admin role or change an admin’s account.');
   }
 }

@@ -5,6 +5,7 @@ import { groupBy } from '@school-hr/core/rules/grouping';
 import { showBanner } from '../../platform/banner';
 import { ask } from '../../platform/dialog';
 import { approveEach, type Unapproved } from '../../services/decisions';
+import { someNames } from '../../utils/someNames';
 import Button from '../common/Button';
 import ButtonRow from '../common/ButtonRow';
 
@@ -15,12 +16,10 @@ interface Props {
   onChange(tickedIds?: string[]): void;
 }
 
-const MOST_NAMED = 5;
-
 function explain(unapproved: readonly Unapproved[]): string {
   const lines = [...groupBy(unapproved, ({ failure }) => failure.message)].map(([why, alike]) => {
     const names = alike.map(({ approval }) => approval.employeeName);
-    return `${names.length > MOST_NAMED ? plural(names.length, 'request') : names.join(', ')}: ${why}`;
+    return `${someNames(names)}: ${why}`;
   });
   return lines.join('\n\n');
 }

@@ -1,7 +1,7 @@
 import type { Approval } from '@school-hr/core/contract/approvals';
 import type { Correction } from '@school-hr/core/contract/corrections';
 import type { LeaveRequest } from '@school-hr/core/contract/leave';
-import { formatDay, formatDayMonth, formatRange, plural } from '@school-hr/core/rules/format';
+import { formatDayMonth, formatDays, plural } from '@school-hr/core/rules/format';
 import type { BadgeLook } from '../common/Badge';
 
 const ASKS: Record<Approval['ask'], Required<BadgeLook>> = {
@@ -16,7 +16,7 @@ export function askLook({ ask, typeName }: Approval): Required<BadgeLook> {
 }
 
 export function describeDates({ start, end, days, newEnd }: Approval): string {
-  const dates = start === end ? formatDay(start) : formatRange(start, end);
+  const dates = formatDays(start, end);
   if (newEnd) {
     return `${dates}, to end on ${formatDayMonth(newEnd)}`;
   }

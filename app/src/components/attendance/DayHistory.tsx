@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import type { DayDetail, DayEvent } from '@school-hr/core/contract/attendance';
 import { formatDayMonth } from '@school-hr/core/rules/format';
 import type { Tone } from '../../theme';
+import { STATE_LOOKS } from '../approvals/states';
 import type { IconName } from '../common/Icon';
 import IconDisc from '../common/IconDisc';
 import Row from '../common/Row';
@@ -10,12 +11,10 @@ import Stack from '../common/Stack';
 import Text from '../common/Text';
 
 const LOOKS: Record<DayEvent['kind'], { icon: IconName; tone: Tone }> = {
+  ...STATE_LOOKS,
   in: { icon: 'enter-outline', tone: 'blue' },
   out: { icon: 'exit-outline', tone: 'blue' },
   requested: { icon: 'chatbubble-ellipses-outline', tone: 'amber' },
-  approved: { icon: 'checkmark', tone: 'emerald' },
-  rejected: { icon: 'close', tone: 'red' },
-  cancelled: { icon: 'arrow-undo-outline', tone: 'grey' },
   marked: { icon: 'create-outline', tone: 'blue' },
 };
 

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { dayState, type DayState } from '@school-hr/core/contract/attendance';
 import { SPACE } from '../../theme';
 import Icon from '../common/Icon';
@@ -18,7 +18,7 @@ export default function Legend({ states, withWaiting }: Props): ReactElement {
     .filter(state => state !== 'off' && states.includes(state))
     .map(state => STANDING_LOOKS[state]);
   return (
-    <Row wrap aria-hidden style={styles.legend}>
+    <View aria-hidden style={styles.legend}>
       {(withWaiting ? [...looks, WAITING] : looks).map(({ label, icon, tone }) => (
         <Row key={label} gap="xs">
           <Icon name={icon} tone={tone} size={14} />
@@ -27,8 +27,16 @@ export default function Legend({ states, withWaiting }: Props): ReactElement {
           </Text>
         </Row>
       ))}
-    </Row>
+    </View>
   );
 }
 
-const styles = StyleSheet.create({ legend: { rowGap: SPACE.xs, minHeight: SPACE.xl } });
+const styles = StyleSheet.create({
+  legend: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: SPACE.md,
+    rowGap: SPACE.xs,
+    minHeight: SPACE.xl,
+  },
+});

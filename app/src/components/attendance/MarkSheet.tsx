@@ -5,6 +5,7 @@ import { formatDay, plural } from '@school-hr/core/rules/format';
 import { showBanner } from '../../platform/banner';
 import { markDays } from '../../services/register';
 import { useProfile } from '../../store/profile';
+import { someNames } from '../../utils/someNames';
 import Columns from '../common/Columns';
 import Text from '../common/Text';
 import ChoiceField from '../form/ChoiceField';
@@ -12,7 +13,6 @@ import FormSheet from '../form/FormSheet';
 import MomentField from '../form/MomentField';
 import TextField from '../form/TextField';
 import { useSavingForm } from '../form/useSavingForm';
-import { someNames } from './someNames';
 import { STANDING_LOOKS } from './standings';
 import TimeFields from './TimeFields';
 
@@ -63,10 +63,7 @@ export default function MarkSheet({ people, date, onSaved, onClose }: Props): Re
     },
   });
   const chosen = form.watch('as');
-  const who = someNames(
-    people.map(({ name }) => name),
-    people.length,
-  );
+  const who = someNames(people.map(({ name }) => name));
   return (
     <FormSheet title="Correct attendance" form={form} onClose={onClose}>
       <Text tone="quiet">{date ? `${who} · ${formatDay(date)}` : who}</Text>

@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
 import type { MyDay } from '@school-hr/core/contract/attendance';
 import { daysBetween } from '@school-hr/core/rules/dates';
-import { formatRange } from '@school-hr/core/rules/format';
+import { formatDays } from '@school-hr/core/rules/format';
+import { go } from '../../navigation/go';
 import Badge from '../common/Badge';
 import IconDisc from '../common/IconDisc';
 import ListRow from '../common/ListRow';
@@ -21,9 +22,10 @@ export default function NextHoliday({
     <Section title="Next holiday">
       <ListRow
         title={name}
-        details={[formatRange(start, end)]}
-        leading={<IconDisc icon="sunny-outline" />}
+        details={[formatDays(start, end)]}
+        leading={<IconDisc icon="flag-outline" />}
         trailing={<Badge label={wait === 1 ? 'Tomorrow' : `In ${wait} days`} tone="blue" />}
+        onPress={() => go('Holidays', { year: start.slice(0, 4) })}
       />
     </Section>
   );

@@ -17,13 +17,13 @@ interface Props {
 
 function summarise({ totals }: RegisterRow): string {
   const others = Object.entries({
-    late: totals.late,
     absent: totals.absent,
     'on leave': totals.onLeave,
     outside: totals.outside,
     'on hold': totals.held,
   }).flatMap(([word, count]) => (count > 0 ? `${count} ${word}` : []));
-  return [`${totals.present} present`, ...others].join(' · ');
+  const late = totals.late > 0 ? ` (${totals.late} late)` : '';
+  return [`${totals.present} present${late}`, ...others].join(' · ');
 }
 
 /** A person's month on a phone: a strip of days, too narrow to tap one by one, that opens their calendar. */

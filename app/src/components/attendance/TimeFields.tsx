@@ -13,7 +13,7 @@ export default function TimeFields<Values extends Times>({
 }): ReactElement {
   const shared = { form, mode: 'time', hint: 'Optional', clearable: true } as const;
   return (
-    <Columns least={160}>
+    <Columns least={150}>
       <MomentField {...shared} name={'checkInTime' as Path<Values>} label="Arrived at" />
       <MomentField {...shared} name={'checkOutTime' as Path<Values>} label="Left at" />
     </Columns>

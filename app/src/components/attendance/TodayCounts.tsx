@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import type { Dashboard } from '@school-hr/core/contract/dashboard';
 import { formatCount, formatDay, plural } from '@school-hr/core/rules/format';
 import { go } from '../../navigation/go';
@@ -22,7 +23,7 @@ function Turnout({ present, late, outside, absent }: Dashboard): ReactElement | 
   const expected = present + outside + absent;
   const headline = `${formatCount(present)} of ${formatCount(expected)} on campus`;
   return expected === 0 ? null : (
-    <Row gap="lg">
+    <Row gap="lg" style={styles.turnout}>
       <Ring
         parts={[
           { value: present - late, tone: 'emerald' },
@@ -81,3 +82,6 @@ export default function TodayCounts({
     </Card>
   );
 }
+
+// Beside the taller trend, the spare height goes around the ring.
+const styles = StyleSheet.create({ turnout: { flexGrow: 1 } });

@@ -2,7 +2,7 @@ import { lazy, Suspense, useState, type ReactElement } from 'react';
 import type { MyDay } from '@school-hr/core/contract/attendance';
 import Button from '../common/Button';
 import Callout from '../common/Callout';
-import { WAITING } from './standings';
+import { EXPLANATIONS, WAITING } from './standings';
 
 // Most mornings need no form, so Home opens without it.
 const CorrectionSheet = lazy(() => import('./CorrectionSheet'));
@@ -20,7 +20,7 @@ export default function TodaysCorrection({ day }: { day: MyDay }): ReactElement 
     );
   }
   return day.state !== 'outside' ? null : (
-    <Callout tone="orange" text="A check-in from outside the campus needs an approver’s consent.">
+    <Callout tone="orange" text={EXPLANATIONS.outside}>
       <Button
         label="Request a correction"
         tone="orange"

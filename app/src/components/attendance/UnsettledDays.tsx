@@ -22,11 +22,13 @@ export default function UnsettledDays({
     <Section title="Needs your attention">
       {days.slice(0, MOST_SHOWN).map(({ date, state, correctionPending }) => {
         const look = STANDING_LOOKS[state ?? 'absent'];
+        const advice =
+          state === 'outside' ? 'Correct it if you worked' : 'Correct it, or take leave';
         return (
           <ListRow
             key={date}
             title={formatDay(date)}
-            details={[look.label, correctionPending ? WAITING.label : 'Correct it if you worked']}
+            details={[look.label, correctionPending ? WAITING.label : advice]}
             leading={<IconDisc {...(correctionPending ? WAITING : look)} />}
             onPress={() => go('MyAttendance', { date })}
           />

@@ -14,6 +14,8 @@ import { lookOfDay } from './standings';
 import { formatMinutes, timesOf } from './times';
 
 const DISC = 34;
+// Seven columns leave little room for large text. Each opens its day, which has it at full size.
+const NARROW = { maxFontSizeMultiplier: 1.15 };
 
 export default function WeekCard({ day: { week, date: today } }: { day: MyDay }): ReactElement {
   const minutes = week.reduce((sum, { record }) => sum + (record?.minutes ?? 0), 0);
@@ -39,19 +41,19 @@ export default function WeekCard({ day: { week, date: today } }: { day: MyDay })
               style={styles.day}
               onPress={() => go('MyAttendance', { date })}
             >
-              <Text kind="badge" tone={date === today ? 'blue' : 'quiet'}>
+              <Text {...NARROW} kind="badge" tone={date === today ? 'blue' : 'quiet'}>
                 {date === today ? 'Today' : formatDay(date).slice(0, 3)}
               </Text>
               {day.state ? (
                 <IconDisc icon={icon} tone={tone} size={DISC} />
               ) : (
                 <Disc tone={tone} size={DISC}>
-                  <Text kind="label" tone={tone}>
+                  <Text {...NARROW} kind="label" tone={tone}>
                     {Number(date.slice(8))}
                   </Text>
                 </Disc>
               )}
-              <Text kind="caption" tone="quiet" numberOfLines={1}>
+              <Text {...NARROW} kind="caption" tone="quiet" numberOfLines={1}>
                 {timesOf(day.record).arrived}
               </Text>
             </Tappable>

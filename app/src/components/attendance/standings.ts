@@ -1,5 +1,6 @@
 import type { AttendanceDay, DayState } from '@school-hr/core/contract/attendance';
 import type { Standing } from '@school-hr/core/contract/register';
+import { STATE_LOOKS } from '../approvals/states';
 import type { BadgeLook } from '../common/Badge';
 
 export const STANDING_LOOKS: Record<Standing | DayState, Required<BadgeLook>> = {
@@ -10,7 +11,7 @@ export const STANDING_LOOKS: Record<Standing | DayState, Required<BadgeLook>> = 
   absent: { label: 'Absent', tone: 'red', icon: 'close' },
   held: { label: 'On hold', tone: 'grey', icon: 'pause' },
   excused: { label: 'Excused', tone: 'grey', icon: 'shield-checkmark-outline' },
-  holiday: { label: 'Holiday', tone: 'grey', icon: 'sunny-outline' },
+  holiday: { label: 'Holiday', tone: 'grey', icon: 'flag-outline' },
   off: { label: 'Day off', tone: 'grey', icon: 'cafe-outline' },
   exempt: { label: 'No check-in needed', tone: 'grey', icon: 'remove' },
 };
@@ -20,10 +21,12 @@ export const NOT_YET_IN: Required<BadgeLook> = {
   tone: 'red',
   icon: 'ellipse-outline',
 };
-export const WAITING: Required<BadgeLook> = {
-  label: 'Correction waiting',
-  tone: 'amber',
-  icon: 'hourglass-outline',
+export const WAITING: Required<BadgeLook> = { ...STATE_LOOKS.pending, label: 'Correction waiting' };
+
+export const EXPLANATIONS: Partial<Record<DayState, string>> = {
+  outside: 'A check-in from outside the campus needs an approver’s consent.',
+  absent: 'This counts as an absence in payroll, unless a correction or leave is approved.',
+  held: 'There was no check-in. This costs nothing unless an admin confirms it as an absence.',
 };
 
 export function lookOfDay(day: AttendanceDay, today: string): Required<BadgeLook> {

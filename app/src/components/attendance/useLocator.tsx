@@ -8,8 +8,8 @@ import Section from '../common/Section';
 const POSITIONS = [
   { value: 'gate', label: 'At the gate', simulated: { metres: 40, accuracyM: 12 } },
   { value: 'away', label: '800 m away', simulated: { metres: 800, accuracyM: 12 } },
-  { value: 'weak', label: 'Weak signal', simulated: { metres: 40, accuracyM: 250 } },
-  { value: 'real', label: 'My real position' },
+  { value: 'weak', label: 'Weak', simulated: { metres: 40, accuracyM: 250 } },
+  { value: 'real', label: 'Real' },
 ];
 
 /** The device's position. The demo also offers simulated ones, with a chooser to draw. */

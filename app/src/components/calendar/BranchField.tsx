@@ -2,8 +2,10 @@ import { useEffect, type ReactElement } from 'react';
 import type { FieldValues, Path, PathValue } from 'react-hook-form';
 import { useBranches } from '../../services/branches';
 import { useReach } from '../../store/profile';
+import Callout from '../common/Callout';
 import ChoiceField from '../form/ChoiceField';
 import type { SavingForm } from '../form/useSavingForm';
+import AddBranchButton from './AddBranchButton';
 
 interface Props<Values extends FieldValues> {
   form: SavingForm<Values>;
@@ -18,11 +20,11 @@ export default function BranchField<Values extends FieldValues>({
   name,
   orAll,
 }: Props<Values>): ReactElement {
-  const { data: branches = [] } = useBranches();
+  const { data: branches } = useBranches();
   const offersAll = useReach('branches.manage') === 'institution' && orAll;
   const options = [
     ...(offersAll ? [{ value: null, label: 'All branches' }] : []),
-    ...branches.map(branch => ({ value: branch.id, label: branch.name })),
+    ...(branches ?? []).map(branch => ({ value: branch.id, label: branch.name })),
   ];
   const only = options.length === 1 ? options[0]?.value : undefined;
   const { resetField } = form;
@@ -31,13 +33,12 @@ export default function BranchField<Values extends FieldValues>({
       resetField(name, { defaultValue: only as PathValue<Values, Path<Values>> });
     }
   }, [only, name, resetField]);
-  return (
-    <ChoiceField
-      form={form}
-      name={name}
-      label="Branch"
-      options={options}
-      hint={options.length ? undefined : 'Add a branch first, under More.'}
-    />
-  );
+  if (branches && options.length === 0) {
+    return (
+      <Callout tone="amber" text="This needs a branch, and there is none yet.">
+        <AddBranchButton label="Add the first branch" tone="amber" size="small" />
+      </Callout>
+    );
+  }
+  return <ChoiceField form={form} name={name} label="Branch" options={options} />;
 }

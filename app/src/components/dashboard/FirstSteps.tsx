@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import type { Dashboard } from '@school-hr/core/contract/dashboard';
 import { go } from '../../navigation/go';
-import BranchSheet from '../calendar/BranchSheet';
+import AddBranchButton from '../calendar/AddBranchButton';
 import Button from '../common/Button';
 import Card from '../common/Card';
 import Text from '../common/Text';
@@ -9,8 +9,7 @@ import PersonSheet from '../people/PersonSheet';
 
 /** Leads an empty institution to its first branch and then its first teacher. */
 export default function FirstSteps({ hasBranch }: Pick<Dashboard, 'hasBranch'>): ReactElement {
-  const [sheet, setSheet] = useState<'branch' | 'person'>();
-  const close = (): void => setSheet(undefined);
+  const [isAdding, setAdding] = useState(false);
   return (
     <>
       {hasBranch ? (
@@ -21,7 +20,7 @@ export default function FirstSteps({ hasBranch }: Pick<Dashboard, 'hasBranch'>):
           <Button
             label="Add the first teacher"
             icon="person-add-outline"
-            onPress={() => setSheet('person')}
+            onPress={() => setAdding(true)}
           />
           <Button
             label="Import staff from a spreadsheet"
@@ -35,15 +34,10 @@ export default function FirstSteps({ hasBranch }: Pick<Dashboard, 'hasBranch'>):
           <Text tone="quiet">
             Say where the campus is and when work starts, so that check-ins can be judged.
           </Text>
-          <Button
-            label="Add the first branch"
-            icon="business-outline"
-            onPress={() => setSheet('branch')}
-          />
+          <AddBranchButton label="Add the first branch" icon="business-outline" />
         </Card>
       )}
-      {sheet === 'branch' && <BranchSheet onClose={close} />}
-      {sheet === 'person' && <PersonSheet onClose={close} />}
+      {isAdding && <PersonSheet onClose={() => setAdding(false)} />}
     </>
   );
 }

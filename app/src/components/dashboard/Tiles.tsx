@@ -20,14 +20,14 @@ export default function Tiles({ dashboard, branchId }: Props): ReactElement {
           label={formatCount(pendingLeave)}
           caption="Pending leave"
           icon="airplane-outline"
-          tone="amber"
+          tone="blue"
           onPress={() => go('Approvals', { kind: 'leave', branchId })}
         />
         <Tile
           label={formatCount(pendingCorrections)}
           caption="Corrections"
-          icon="time-outline"
-          tone="orange"
+          icon="create-outline"
+          tone="amber"
           onPress={() => go('Approvals', { kind: 'correction', branchId })}
         />
       </Columns>
@@ -35,6 +35,7 @@ export default function Tiles({ dashboard, branchId }: Props): ReactElement {
         {payroll ? (
           <Tile
             {...RUN_LOOKS[payroll.state]}
+            icon="wallet-outline"
             caption={`${formatMonth(payroll.month)} payroll`}
             onPress={() => go('PayrollRun', { id: payroll.id })}
           />

@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
 import type { Absentee } from '@school-hr/core/contract/leave';
+import { STATE_LOOKS } from '../approvals/states';
 import Avatar from '../common/Avatar';
 import Badge from '../common/Badge';
 import ListRow from '../common/ListRow';
-import { describeSpan, STATE_LOOKS } from './wording';
+import { describeSpan } from './wording';
 
 interface Props {
   absentee: Absentee;

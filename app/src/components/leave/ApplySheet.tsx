@@ -1,5 +1,6 @@
-import { useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { leaveRoutes } from '@school-hr/core/contract/leave';
+import type { IsoDate } from '@school-hr/core/rules/dates';
 import { formatRange } from '@school-hr/core/rules/format';
 import { showBanner } from '../../platform/banner';
 import { sendOrQueue } from '../../services/drafts';
@@ -15,16 +16,19 @@ export const NEW_LEAVE_KEY = 'leave';
 interface Props {
   /** A refused draft to put right. */
   draft?: Draft<LeaveValues>;
+  /** The day that the request is for, when it is made from that day. */
+  date?: IsoDate;
   onClose(): void;
 }
 
-export default function ApplySheet({ draft, onClose }: Props): ReactElement {
+export default function ApplySheet({ draft, date, onClose }: Props): ReactElement {
   const { today } = useProfile();
   const balances = useLeaveBalances({});
   const [id] = useState(() => draft?.key ?? newId());
-  const form = useKeptForm(draft?.key ?? NEW_LEAVE_KEY, {
+  const usualType = balances.data?.find(({ archived }) => !archived)?.typeId;
+  const form = useKeptForm(draft?.key ?? NEW_LEAVE_KEY + (date ?? ''), {
     schema: leaveRoutes.apply.input,
-    defaults: { ...blankLeave(today), typeId: balances.data?.[0]?.typeId, ...draft?.input },
+    defaults: { ...blankLeave(date ?? today), typeId: usualType, ...draft?.input },
     async save(values) {
       const title = `Leave, ${formatRange(values.start, values.end)}`;
       if (await sendOrQueue(leaveRoutes.apply, { ...values, id }, { key: id, title })) {
@@ -33,6 +37,15 @@ export default function ApplySheet({ draft, onClose }: Props): ReactElement {
       onClose();
     },
   });
+
+  // The form can open before the balances have arrived.
+  const { getValues, setValue } = form;
+  useEffect(() => {
+    if (usualType && !getValues('typeId')) {
+      setValue('typeId', usualType);
+    }
+  }, [usualType, getValues, setValue]);
+
   function discard(): void {
     form.forget();
     onClose();

@@ -37,7 +37,7 @@ export default function BalanceCard({ balance, onPress }: Props): ReactElement {
             {`${figure === 1 ? 'day' : 'days'} ${paid ? 'left' : 'taken'}`}
           </Text>
         </Row>
-        <View style={styles.track}>
+        <View style={[styles.track, !paid && styles.unlimited]}>
           <View style={[styles.free, { flexGrow: free * 2 }]} />
           <View style={[styles.pending, { flexGrow: Math.max(remaining - free, 0) * 2 }]} />
           <View style={{ flexGrow: taken * 2 }} />
@@ -59,6 +59,7 @@ const useStyles = themed(palette => ({
     borderRadius: RADIUS.bar,
     backgroundColor: palette.grey.tint,
   },
+  unlimited: { opacity: 0 },
   free: { backgroundColor: palette.blue.mark },
   pending: { backgroundColor: palette.amber.mark },
 }));

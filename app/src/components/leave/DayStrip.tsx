@@ -55,7 +55,8 @@ export default function DayStrip({ dates }: { dates: Dates }): ReactElement | nu
 }
 
 const styles = StyleSheet.create({
-  strip: { flexDirection: 'row', flexWrap: 'wrap', margin: -SPACE.xs / 2 },
-  cell: { width: `${99.9 / 7}%`, minWidth: 50, padding: SPACE.xs / 2 },
+  strip: { flexDirection: 'row', flexWrap: 'wrap', margin: -1 },
+  // A week still fits on one line of a 360-point phone.
+  cell: { width: `${99.9 / 7}%`, minWidth: 45, padding: 1 },
   day: { alignItems: 'center', paddingVertical: SPACE.sm, borderRadius: RADIUS.field },
 });

@@ -17,7 +17,6 @@ export default function EffectFacts({ effect }: { effect: LeaveEffect }): ReactE
   const contested = balances.find(({ after, otherPending }) => otherPending > Math.max(after, 0));
   return (
     <Stack>
-      <DayStrip dates={effect.dates} />
       <Card>
         <Fact label="Working days" value={String(days)} />
         <Fact label="Not counted" value={describeSkipped(effect)} />
@@ -37,6 +36,7 @@ export default function EffectFacts({ effect }: { effect: LeaveEffect }): ReactE
           </Text>
         ) : null}
       </Card>
+      <DayStrip dates={effect.dates} />
     </Stack>
   );
 }

@@ -1,24 +1,21 @@
 import { useEffect, useRef, type PropsWithChildren, type ReactElement } from 'react';
-import { leavePlan, type LeaveEffect, type leaveRoutes } from '@school-hr/core/contract/leave';
+import { leavePlan, type leaveRoutes } from '@school-hr/core/contract/leave';
 import type { LeaveBalance } from '@school-hr/core/contract/leaveBalances';
 import type { RequestOf } from '@school-hr/core/contract/route';
 import type { IsoDate } from '@school-hr/core/rules/dates';
-import { plural } from '@school-hr/core/rules/format';
 import { IS_PHONE_APP } from '../../platform/device';
 import { useLeavePreview } from '../../services/leave';
 import { skipToken, type Query } from '../../services/queries';
-import { useMoney } from '../../store/profile';
 import Callout from '../common/Callout';
 import Columns from '../common/Columns';
-import Fact from '../common/Fact';
 import Loaded from '../common/Loaded';
-import Stack from '../common/Stack';
 import ChoiceField from '../form/ChoiceField';
 import FormSheet from '../form/FormSheet';
 import MomentField from '../form/MomentField';
 import TextField from '../form/TextField';
 import ToggleField from '../form/ToggleField';
 import type { SavingForm } from '../form/useSavingForm';
+import CostSummary from './CostSummary';
 import EffectFacts from './EffectFacts';
 
 export type LeaveValues = RequestOf<typeof leaveRoutes.apply>;
@@ -34,37 +31,6 @@ const HALVES = [
   { value: 'first', label: 'First half' },
   { value: 'second', label: 'Second half' },
 ];
-
-function Summary({
-  balance,
-  effect,
-}: {
-  balance: LeaveBalance;
-  effect?: LeaveEffect;
-}): ReactElement {
-  const money = useMoney();
-  const last = effect?.balances.at(-1);
-  const left = last
-    ? `${last.after} of ${plural(last.before, 'day')}`
-    : plural(balance.remaining, 'day');
-  return (
-    <Stack gap="xs" aria-live="polite">
-      <Fact
-        label={
-          effect ? `Remaining after ${plural(effect.days, 'working day')}` : 'Remaining balance'
-        }
-        value={balance.paid ? left : null}
-      />
-      {effect?.cost ? (
-        <Fact
-          label={plural(effect.unpaidDays, 'unpaid day')}
-          value={`About ${money(effect.cost)}`}
-          tone="red"
-        />
-      ) : null}
-    </Stack>
-  );
-}
 
 interface Props {
   title: string;
@@ -104,7 +70,7 @@ export default function LeaveFormSheet({
     <FormSheet
       {...sheet}
       form={form}
-      summary={balance && <Summary balance={balance} effect={effect} />}
+      summary={balance && <CostSummary balance={balance} effect={effect} />}
     >
       {children}
       {balances && (

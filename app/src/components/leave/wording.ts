@@ -3,21 +3,14 @@ import type { LeaveBalance } from '@school-hr/core/contract/leaveBalances';
 import { formatRange, plural } from '@school-hr/core/rules/format';
 import { groupBy } from '@school-hr/core/rules/grouping';
 import type { Span } from '@school-hr/core/rules/leave/counting';
+import { STATE_LOOKS, WITHDRAWN } from '../approvals/states';
 import type { BadgeLook } from '../common/Badge';
-
-export const STATE_LOOKS: Record<LeaveRequest['state'], BadgeLook> = {
-  pending: { label: 'Pending', tone: 'amber', icon: 'time-outline' },
-  approved: { label: 'Approved', tone: 'emerald', icon: 'checkmark' },
-  rejected: { label: 'Rejected', tone: 'red', icon: 'close' },
-  cancelled: { label: 'Cancelled', tone: 'grey', icon: 'arrow-undo-outline' },
-};
 
 export function lookOf({ state, change }: LeaveRequest): BadgeLook {
   if (change?.state === 'pending') {
     return { ...STATE_LOOKS.pending, label: change.end ? 'Asked to shorten' : 'Asked to withdraw' };
   }
-  const look = STATE_LOOKS[state];
-  return state === 'cancelled' && change ? { ...look, label: 'Withdrawn' } : look;
+  return state === 'cancelled' && change ? WITHDRAWN : STATE_LOOKS[state];
 }
 
 /** "3 taken · 2 pending" */

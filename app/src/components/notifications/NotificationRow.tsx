@@ -46,6 +46,6 @@ const useStyles = themed(palette => ({
     padding: SPACE.md,
     borderRadius: RADIUS.row,
   },
-  unread: { backgroundColor: palette.emerald.tint },
-  dot: { width: 8, height: 8, borderRadius: RADIUS.round, backgroundColor: palette.emerald.text },
+  unread: { backgroundColor: palette.blue.tint },
+  dot: { width: 8, height: 8, borderRadius: RADIUS.round, backgroundColor: palette.blue.text },
 }));

@@ -1,7 +1,9 @@
 import { useState, type ReactElement } from 'react';
-import type { Person } from '@school-hr/core/contract/people';
+import type { PersonInFull } from '@school-hr/core/contract/people';
 import { showBanner } from '../../platform/banner';
+import { usePayslips } from '../../services/payslips';
 import { invite, removePerson } from '../../services/people';
+import { useProfile } from '../../store/profile';
 import Button from '../common/Button';
 import ButtonRow from '../common/ButtonRow';
 import DeleteButton from '../common/DeleteButton';
@@ -9,15 +11,17 @@ import DeactivateSheet from './DeactivateSheet';
 import PersonSheet from './PersonSheet';
 import ReactivateSheet from './ReactivateSheet';
 
-export default function PersonActions({
-  person,
-  onDeleted,
-}: {
-  person: Person;
+interface Props {
+  person: PersonInFull;
   onDeleted(): void;
-}): ReactElement {
+}
+
+export default function PersonActions({ person, onDeleted }: Props): ReactElement {
   const [sheet, setSheet] = useState<'edit' | 'deactivate' | 'reactivate'>();
   const { id, name, email } = person;
+  const isOwn = useProfile().employeeId === id;
+  const mayEnd = person.mayDecide && person.mayManageAccount;
+  const isNeverPaid = usePayslips({ employeeId: id, limit: 1 }).data?.length === 0;
   const closeSheet = (): void => setSheet(undefined);
 
   async function sendInvitation(): Promise<void> {
@@ -35,19 +39,22 @@ export default function PersonActions({
           disabled={!person.grossMonthly}
           onPress={() => setSheet('edit')}
         />
-        {email && person.status === 'active' && (
+        {email && person.status === 'active' && !isOwn && (
           <Button label="Invite" icon="mail-outline" look="tinted" onPress={sendInvitation} />
         )}
-        {person.exitDate ? (
+        {mayEnd && person.exitDate && (
           <Button label="Reactivate" look="plain" onPress={() => setSheet('reactivate')} />
-        ) : (
+        )}
+        {mayEnd && !person.exitDate && !isOwn && (
           <Button label="Deactivate" look="plain" onPress={() => setSheet('deactivate')} />
         )}
-        <DeleteButton
-          thing={name}
-          consequence="This is for someone entered by mistake. Their attendance and leave are deleted too, for good."
-          onDelete={() => removePerson({ id }).then(onDeleted)}
-        />
+        {mayEnd && isNeverPaid && (
+          <DeleteButton
+            thing={name}
+            consequence="This is for someone entered by mistake. Their attendance and leave are deleted too, for good."
+            onDelete={() => removePerson({ id }).then(onDeleted)}
+          />
+        )}
       </ButtonRow>
       {sheet === 'edit' && <PersonSheet person={person} onClose={closeSheet} />}
       {sheet === 'deactivate' && <DeactivateSheet person={person} onClose={closeSheet} />}

@@ -10,11 +10,11 @@ import BranchFilter from '../../components/calendar/BranchFilter';
 import Badge from '../../components/common/Badge';
 import Button from '../../components/common/Button';
 import CheckRow from '../../components/common/CheckRow';
+import FilterRow from '../../components/common/FilterRow';
 import ListHeading from '../../components/common/ListHeading';
 import PagedList from '../../components/common/PagedList';
 import Pills from '../../components/common/Pills';
 import Screen from '../../components/common/Screen';
-import Stack from '../../components/common/Stack';
 import { useSetParams } from '../../navigation/go';
 import { useApprovalCounts, useApprovals } from '../../services/approvals';
 import { useProfile } from '../../store/profile';
@@ -74,7 +74,7 @@ export default function ApprovalsScreen({ kind, branchId, id, of = kind }: Param
           />
         )}
       </ListHeading>
-      <Stack gap="none">
+      <FilterRow>
         <Pills
           label="Kind"
           options={kinds}
@@ -82,7 +82,7 @@ export default function ApprovalsScreen({ kind, branchId, id, of = kind }: Param
           onChange={chosen => setParams({ kind: chosen })}
         />
         <BranchFilter value={branchId} onChange={chosen => setParams({ branchId: chosen })} />
-      </Stack>
+      </FilterRow>
     </>
   );
   return (

@@ -6,14 +6,14 @@ import { NOT_YET_IN, STANDING_LOOKS } from '../../components/attendance/standing
 import BranchFilter from '../../components/calendar/BranchFilter';
 import Avatar from '../../components/common/Avatar';
 import Badge from '../../components/common/Badge';
+import FilterRow from '../../components/common/FilterRow';
 import ListRow from '../../components/common/ListRow';
 import NameCell from '../../components/common/NameCell';
 import PagedList from '../../components/common/PagedList';
 import Pills, { type Option } from '../../components/common/Pills';
 import Screen from '../../components/common/Screen';
-import SearchBox from '../../components/common/SearchBox';
-import Stack from '../../components/common/Stack';
 import type { Column } from '../../components/common/TableRow';
+import StaffSearch from '../../components/people/StaffSearch';
 import { useSetParams } from '../../navigation/go';
 import { useBoard, useStandings } from '../../services/register';
 import { useProfile } from '../../store/profile';
@@ -61,8 +61,8 @@ export default function BoardScreen({ q, branchId, standing }: Params): ReactEle
   const [openId, setOpenId] = useState<string>();
   const header = (
     <>
-      <SearchBox label="Search staff" initial={q} onSearch={text => setParams({ q: text })} />
-      <Stack gap="none">
+      <StaffSearch q={q} />
+      <FilterRow>
         <Pills
           label="Standing"
           options={filtersFor(useStandings({ branchId }).data)}
@@ -70,7 +70,7 @@ export default function BoardScreen({ q, branchId, standing }: Params): ReactEle
           onChange={chosen => setParams({ standing: chosen })}
         />
         <BranchFilter value={branchId} onChange={chosen => setParams({ branchId: chosen })} />
-      </Stack>
+      </FilterRow>
     </>
   );
   return (

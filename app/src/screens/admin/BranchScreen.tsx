@@ -1,6 +1,5 @@
 import { useState, type ReactElement } from 'react';
 import type { DatedTerms } from '@school-hr/core/contract/schedules';
-import { monthOf } from '@school-hr/core/rules/dates';
 import { BRANCH_ASPECTS, type Aspect } from '../../components/calendar/aspects';
 import BranchSheet from '../../components/calendar/BranchSheet';
 import DatedSettings from '../../components/calendar/DatedSettings';
@@ -9,14 +8,13 @@ import Button from '../../components/common/Button';
 import Loaded from '../../components/common/Loaded';
 import Screen from '../../components/common/Screen';
 import { go } from '../../navigation/go';
+import { useShownMonth } from '../../navigation/useShownMonth';
 import { editBranch, useBranch } from '../../services/branches';
 import { useBranchMonth, useBranchTerms } from '../../services/schedules';
-import { useProfile } from '../../store/profile';
 
 export default function BranchScreen({ id, month }: { id: string; month?: string }): ReactElement {
   const branch = useBranch({ id }).data;
-  const { today } = useProfile();
-  const shownMonth = month ?? monthOf(today);
+  const shownMonth = useShownMonth(month);
   const days = useBranchMonth({ id, month: shownMonth });
   const [aspect, setAspect] = useState<Aspect<DatedTerms>>();
   return (

@@ -1,8 +1,9 @@
-import { useState, type ReactElement } from 'react';
+import { type ReactElement } from 'react';
+import { plural } from '@school-hr/core/rules/format';
 import { describeWeek } from '@school-hr/core/rules/weekWords';
-import BranchSheet from '../../components/calendar/BranchSheet';
-import IconButton from '../../components/common/IconButton';
+import AddBranchButton from '../../components/calendar/AddBranchButton';
 import IconDisc from '../../components/common/IconDisc';
+import ListHeading from '../../components/common/ListHeading';
 import ListRow from '../../components/common/ListRow';
 import PagedList from '../../components/common/PagedList';
 import Screen from '../../components/common/Screen';
@@ -11,18 +12,20 @@ import { useBranches } from '../../services/branches';
 import { useReach } from '../../store/profile';
 
 export default function BranchesScreen(): ReactElement {
-  const [isAdding, setAdding] = useState(false);
+  const branches = useBranches();
   const mayAdd = useReach('institution.manage');
   return (
-    <Screen
-      title="Branches"
-      fixed
-      actions={
-        mayAdd && <IconButton icon="add" label="Add branch" onPress={() => setAdding(true)} />
-      }
-    >
+    <Screen title="Branches" fixed>
       <PagedList
-        list={useBranches()}
+        list={branches}
+        header={
+          mayAdd &&
+          branches.data && (
+            <ListHeading title={plural(branches.data.length, 'branch', 'branches')}>
+              <AddBranchButton label="Add branch" size="small" />
+            </ListHeading>
+          )
+        }
         empty={{
           icon: 'business-outline',
           title: 'No branches yet',
@@ -37,7 +40,6 @@ export default function BranchesScreen(): ReactElement {
           />
         )}
       />
-      {isAdding && <BranchSheet onClose={() => setAdding(false)} />}
     </Screen>
   );
 }

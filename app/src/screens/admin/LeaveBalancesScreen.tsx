@@ -3,18 +3,19 @@ import type { BalancesRow, LeaveBalance } from '@school-hr/core/contract/leaveBa
 import BranchFilter from '../../components/calendar/BranchFilter';
 import Avatar from '../../components/common/Avatar';
 import Button from '../../components/common/Button';
+import Columns from '../../components/common/Columns';
 import DownloadButton from '../../components/common/DownloadButton';
 import ListHeading from '../../components/common/ListHeading';
 import ListRow from '../../components/common/ListRow';
 import NameCell from '../../components/common/NameCell';
 import PagedList from '../../components/common/PagedList';
 import Screen from '../../components/common/Screen';
-import SearchBox from '../../components/common/SearchBox';
 import Stack from '../../components/common/Stack';
 import type { Column } from '../../components/common/TableRow';
 import Text from '../../components/common/Text';
-import YearStepper from '../../components/leave/YearStepper';
 import { describeUse } from '../../components/leave/wording';
+import YearStepper from '../../components/leave/YearStepper';
+import StaffSearch from '../../components/people/StaffSearch';
 import { go, useSetParams } from '../../navigation/go';
 import { downloadBalances, useBalancesReport } from '../../services/leave';
 
@@ -62,7 +63,6 @@ export default function LeaveBalancesScreen({ date, branchId, q }: Params): Reac
   const report = useBalancesReport({ date, branchId, q });
   const header = (
     <>
-      <YearStepper date={date} onChange={chosen => setParams({ date: chosen })} />
       <ListHeading title="Days left">
         <Button
           label="Import"
@@ -73,11 +73,10 @@ export default function LeaveBalancesScreen({ date, branchId, q }: Params): Reac
         />
         <DownloadButton label="CSV" onPress={() => downloadBalances({ date, branchId, q })} />
       </ListHeading>
-      <SearchBox
-        label="Search name, code or department"
-        initial={q}
-        onSearch={text => setParams({ q: text })}
-      />
+      <Columns least={280}>
+        <YearStepper date={date} onChange={chosen => setParams({ date: chosen })} />
+        <StaffSearch q={q} />
+      </Columns>
       <BranchFilter value={branchId} onChange={chosen => setParams({ branchId: chosen })} />
     </>
   );

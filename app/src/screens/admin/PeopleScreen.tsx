@@ -1,26 +1,27 @@
 import { useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import type { Person } from '@school-hr/core/contract/people';
 import { plural } from '@school-hr/core/rules/format';
 import BranchFilter from '../../components/calendar/BranchFilter';
 import Button from '../../components/common/Button';
+import FilterRow from '../../components/common/FilterRow';
 import ListHeading from '../../components/common/ListHeading';
 import NameCell from '../../components/common/NameCell';
 import PagedList from '../../components/common/PagedList';
 import Pills from '../../components/common/Pills';
 import Row from '../../components/common/Row';
 import Screen from '../../components/common/Screen';
-import SearchBox from '../../components/common/SearchBox';
 import Stack from '../../components/common/Stack';
 import type { Column } from '../../components/common/TableRow';
 import ImportExport from '../../components/imports/ImportExport';
 import EmploymentBadge from '../../components/people/EmploymentBadge';
+import { inviteNewcomers } from '../../components/people/inviteNewcomers';
 import PersonDetail from '../../components/people/PersonDetail';
 import PersonRow from '../../components/people/PersonRow';
 import PersonSheet from '../../components/people/PersonSheet';
+import StaffSearch from '../../components/people/StaffSearch';
 import { go, useSetParams } from '../../navigation/go';
-import { showBanner } from '../../platform/banner';
-import { ask } from '../../platform/dialog';
-import { invite, useHeadcount, usePeople } from '../../services/people';
+import { useHeadcount, usePeople } from '../../services/people';
 import { useIsWide } from '../../theme';
 
 interface Params {
@@ -42,16 +43,6 @@ const COLUMNS: Column<Person>[] = [
   { title: 'Branch', flex: 1.4, cell: person => person.branchName },
   { title: 'Status', cell: person => <EmploymentBadge person={person} /> },
 ];
-
-async function inviteNewcomers(count: number, branchId?: string): Promise<void> {
-  const message = 'Everyone who has never signed in gets an e-mail that says how.';
-  if (
-    await ask({ title: `Invite ${plural(count, 'person', 'people')}?`, message, action: 'Send' })
-  ) {
-    const { invited } = await invite({ branchId });
-    showBanner({ title: `${plural(invited, 'invitation')} on the way` });
-  }
-}
 
 export default function PeopleScreen({
   q,
@@ -76,6 +67,9 @@ export default function PeopleScreen({
         <Button label="Add employee" icon="add" size="small" onPress={() => setAdding(true)} />
       </ListHeading>
       <Row gap="sm" wrap>
+        <Stack style={styles.search}>
+          <StaffSearch q={q} />
+        </Stack>
         <ImportExport kind="people" branchId={branchId} />
         {heads?.neverSignedIn ? (
           <Button
@@ -86,12 +80,7 @@ export default function PeopleScreen({
           />
         ) : null}
       </Row>
-      <SearchBox
-        label="Search name, code or department"
-        initial={q}
-        onSearch={text => setParams({ q: text })}
-      />
-      <Stack gap="none">
+      <FilterRow>
         <Pills
           label="Status"
           options={statuses}
@@ -99,7 +88,7 @@ export default function PeopleScreen({
           onChange={chosen => setParams({ status: chosen })}
         />
         <BranchFilter value={branchId} onChange={chosen => setParams({ branchId: chosen })} />
-      </Stack>
+      </FilterRow>
     </>
   );
   return (
@@ -127,3 +116,5 @@ export default function PeopleScreen({
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ search: { flexGrow: 1, flexShrink: 1, flexBasis: 320 } });

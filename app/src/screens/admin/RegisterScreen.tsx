@@ -1,8 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
-import { month as monthField } from '@school-hr/core/contract/fields';
 import { MOST_PEOPLE_MARKED, type RegisterRow } from '@school-hr/core/contract/register';
-import { monthOf, type IsoDate } from '@school-hr/core/rules/dates';
+import { type IsoDate } from '@school-hr/core/rules/dates';
 import DaySheet from '../../components/attendance/DaySheet';
 import Legend from '../../components/attendance/Legend';
 import MarkSheet from '../../components/attendance/MarkSheet';
@@ -19,11 +18,11 @@ import MonthStepper from '../../components/common/MonthStepper';
 import PagedList from '../../components/common/PagedList';
 import Row from '../../components/common/Row';
 import Screen from '../../components/common/Screen';
-import SearchBox from '../../components/common/SearchBox';
 import Stack from '../../components/common/Stack';
+import StaffSearch from '../../components/people/StaffSearch';
 import { go, useSetParams } from '../../navigation/go';
+import { useShownMonth } from '../../navigation/useShownMonth';
 import { downloadRegister, useRegister } from '../../services/register';
-import { useProfile } from '../../store/profile';
 import { SPACE } from '../../theme';
 
 interface Params {
@@ -37,8 +36,7 @@ const GRID_FROM_WIDTH = 1180;
 
 export default function RegisterScreen({ month: asked, branchId, q }: Params): ReactElement {
   const setParams = useSetParams<Params>();
-  const { today } = useProfile();
-  const month = monthField.safeParse(asked).data ?? monthOf(today);
+  const month = useShownMonth(asked);
   const isGrid = useWindowDimensions().width >= GRID_FROM_WIDTH;
   const list = useRegister({ month, branchId, q });
   const [chosen, setChosen] = useState<RegisterRow[]>([]);
@@ -85,11 +83,7 @@ export default function RegisterScreen({ month: asked, branchId, q }: Params): R
           </Stack>
           <DownloadButton label="CSV" onPress={() => downloadRegister({ month, branchId, q })} />
         </Row>
-        <SearchBox
-          label="Search name, code or department"
-          initial={q}
-          onSearch={text => setParams({ q: text })}
-        />
+        <StaffSearch q={q} />
       </Columns>
       <BranchFilter value={branchId} onChange={value => setParams({ branchId: value })} />
       <Legend states={list.data?.flatMap(row => row.states) ?? []} />

@@ -1,6 +1,5 @@
 import { useState, type ReactElement } from 'react';
 import type { DatedPosting } from '@school-hr/core/contract/schedules';
-import { monthOf } from '@school-hr/core/rules/dates';
 import { POSTING_ASPECTS, SERVICE_ASPECT, type Aspect } from '../../components/calendar/aspects';
 import DatedSettings from '../../components/calendar/DatedSettings';
 import PostingSheet from '../../components/calendar/PostingSheet';
@@ -9,10 +8,10 @@ import Callout from '../../components/common/Callout';
 import Loaded from '../../components/common/Loaded';
 import Screen from '../../components/common/Screen';
 import Identity from '../../components/shared/Identity';
+import { useShownMonth } from '../../navigation/useShownMonth';
 import { useBranches } from '../../services/branches';
 import { editPerson, usePerson } from '../../services/people';
 import { useEmployeeMonth, usePostings } from '../../services/schedules';
-import { useProfile } from '../../store/profile';
 
 export default function ScheduleScreen({
   employeeId: id,
@@ -23,8 +22,7 @@ export default function ScheduleScreen({
 }): ReactElement {
   const person = usePerson({ id }).data;
   const { data: branches = [] } = useBranches();
-  const { today } = useProfile();
-  const shownMonth = month ?? monthOf(today);
+  const shownMonth = useShownMonth(month);
   const days = useEmployeeMonth({ id, month: shownMonth });
   const [aspect, setAspect] = useState<Aspect<DatedPosting>>();
 

@@ -1,8 +1,9 @@
 import { useState, type ReactElement } from 'react';
 import type { Correction } from '@school-hr/core/contract/corrections';
 import { formatDay } from '@school-hr/core/rules/format';
+import { STATE_LOOKS, WITHDRAWN } from '../../components/approvals/states';
 import DaySheet from '../../components/attendance/DaySheet';
-import Badge, { type BadgeLook } from '../../components/common/Badge';
+import Badge from '../../components/common/Badge';
 import ListRow from '../../components/common/ListRow';
 import PagedList from '../../components/common/PagedList';
 import Pills from '../../components/common/Pills';
@@ -15,12 +16,7 @@ interface Params {
   show?: Correction['state'];
 }
 
-const LOOKS: Record<Correction['state'], BadgeLook> = {
-  pending: { label: 'Pending', tone: 'amber' },
-  approved: { label: 'Approved', tone: 'emerald' },
-  rejected: { label: 'Rejected', tone: 'red' },
-  cancelled: { label: 'Withdrawn', tone: 'grey' },
-};
+const LOOKS = { ...STATE_LOOKS, cancelled: WITHDRAWN };
 
 const FILTERS = [
   { value: undefined, label: 'All' },
@@ -48,7 +44,7 @@ export default function CorrectionsScreen({ employeeId, show }: Params): ReactEl
         empty={{
           icon: 'create-outline',
           title: 'No corrections',
-          hint: 'Staff ask for one by opening a day in their attendance.',
+          hint: 'To ask for one, open the day in My attendance.',
         }}
         renderRow={correction => (
           <ListRow

@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import type { Holiday } from '@school-hr/core/contract/holidays';
-import { formatDay, formatRange } from '@school-hr/core/rules/format';
+import { formatDays } from '@school-hr/core/rules/format';
 import BranchFilter from '../../components/calendar/BranchFilter';
 import { HOLIDAY_LOOKS } from '../../components/calendar/holidayKinds';
 import HolidaySheet from '../../components/calendar/HolidaySheet';
@@ -13,6 +13,7 @@ import Row from '../../components/common/Row';
 import Screen from '../../components/common/Screen';
 import Stepper from '../../components/common/Stepper';
 import { go, useSetParams } from '../../navigation/go';
+import { useShownMonth } from '../../navigation/useShownMonth';
 import { useHolidays } from '../../services/holidays';
 import { useProfile, useReach } from '../../store/profile';
 
@@ -26,7 +27,7 @@ export default function HolidaysScreen({ year: askedYear, branchId }: Params): R
   const setParams = useSetParams<Params>();
   const mayAdd = useReach('branches.manage');
   const [sheet, setSheet] = useState<{ holiday?: Holiday }>();
-  const year = askedYear ?? today.slice(0, 4);
+  const year = useShownMonth(`${askedYear}-01`).slice(0, 4);
   const list = useHolidays({ from: `${year}-01-01`, to: `${year}-12-31`, branchId });
   const next = today.startsWith(year) ? list.data?.find(({ end }) => end >= today) : undefined;
   const step = (years: number): void => setParams({ year: String(Number(year) + years) });
@@ -43,11 +44,7 @@ export default function HolidaysScreen({ year: askedYear, branchId }: Params): R
     return (
       <ListRow
         title={name}
-        details={[
-          start === end ? formatDay(start) : formatRange(start, end),
-          label,
-          branchName && `${branchName} only`,
-        ]}
+        details={[formatDays(start, end), label, branchName && `${branchName} only`]}
         leading={<IconDisc icon={icon} tone={end < today ? 'grey' : tone} />}
         trailing={
           holiday === next ? (

@@ -25,7 +25,7 @@ export default function SetupScreen({ setupKey }: { setupKey: string }): ReactEl
         name="timezone"
         kind="code"
         label="Time zone"
-        hint="Such as Asia/Kolkata. Days and lateness follow this clock."
+        hint="Such as Asia/Kolkata. Days follow this clock, and it cannot be changed later."
       />
       <TextField
         form={form}

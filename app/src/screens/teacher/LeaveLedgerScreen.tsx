@@ -1,24 +1,17 @@
 import { useState, type ReactElement } from 'react';
-import type { Ledger, LedgerLine } from '@school-hr/core/contract/leaveBalances';
-import { formatDate, plural } from '@school-hr/core/rules/format';
-import { totalDays } from '@school-hr/core/rules/leave/ledger';
-import type { BadgeLook } from '../../components/common/Badge';
+import { plural } from '@school-hr/core/rules/format';
 import Button from '../../components/common/Button';
 import Callout from '../../components/common/Callout';
 import Card from '../../components/common/Card';
 import Figure from '../../components/common/Figure';
-import IconDisc from '../../components/common/IconDisc';
 import ListHeading from '../../components/common/ListHeading';
-import ListRow from '../../components/common/ListRow';
 import Loaded from '../../components/common/Loaded';
-import Placeholder from '../../components/common/Placeholder';
 import Row from '../../components/common/Row';
 import Screen from '../../components/common/Screen';
-import Stack from '../../components/common/Stack';
-import Text from '../../components/common/Text';
 import AdjustSheet from '../../components/leave/AdjustSheet';
+import LedgerLines from '../../components/leave/LedgerLines';
 import YearStepper from '../../components/leave/YearStepper';
-import { go, useSetParams } from '../../navigation/go';
+import { useSetParams } from '../../navigation/go';
 import { useLedger } from '../../services/leave';
 
 interface Params {
@@ -26,52 +19,6 @@ interface Params {
   employeeId?: string;
   /** Picks the leave year. */
   date?: string;
-}
-
-const KINDS: Record<LedgerLine['kind'], Required<BadgeLook>> = {
-  carry_over: { label: 'Left from the year before', icon: 'arrow-redo-outline', tone: 'emerald' },
-  lapse: { label: 'Lapsed', icon: 'hourglass-outline', tone: 'grey' },
-  grant: { label: 'Granted', icon: 'add', tone: 'emerald' },
-  opening: { label: 'Opening balance', icon: 'download-outline', tone: 'amber' },
-  adjustment: { label: 'Adjusted', icon: 'create-outline', tone: 'amber' },
-  taken: { label: 'Leave taken', icon: 'airplane-outline', tone: 'blue' },
-  returned: { label: 'Returned', icon: 'arrow-undo-outline', tone: 'emerald' },
-};
-
-function LedgerLines({ lines }: Pick<Ledger, 'lines'>): ReactElement {
-  if (lines.length === 0) {
-    return (
-      <Placeholder
-        icon="list-outline"
-        title="Nothing in this year"
-        hint="Try another leave year."
-      />
-    );
-  }
-  return (
-    <Stack gap="sm">
-      {lines.map(({ kind, date, days, note, requestId }, index) => (
-        <ListRow
-          key={index}
-          title={KINDS[kind].label}
-          details={[formatDate(date), note]}
-          leading={<IconDisc {...KINDS[kind]} size={36} />}
-          trailing={
-            <Stack gap="none" align="flex-end">
-              <Text kind="cardTitle" tone={days > 0 ? 'emerald' : undefined}>
-                {`${days > 0 ? '+' : '−'}${Math.abs(days)}`}
-              </Text>
-              <Text
-                kind="caption"
-                tone="quiet"
-              >{`${totalDays(lines.slice(0, index + 1))} left`}</Text>
-            </Stack>
-          }
-          onPress={requestId ? () => go('LeaveRequest', { id: requestId }) : undefined}
-        />
-      ))}
-    </Stack>
-  );
 }
 
 export default function LeaveLedgerScreen({ typeId, employeeId, date }: Params): ReactElement {

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { date as dateField, month as monthField } from '@school-hr/core/contract/fields';
+import { date as dateField } from '@school-hr/core/contract/fields';
 import { monthOf } from '@school-hr/core/rules/dates';
 import DaySheet from '../../components/attendance/DaySheet';
 import MonthSummary from '../../components/attendance/MonthSummary';
@@ -10,6 +10,7 @@ import Loaded from '../../components/common/Loaded';
 import MonthStepper from '../../components/common/MonthStepper';
 import Screen from '../../components/common/Screen';
 import { go, useSetParams } from '../../navigation/go';
+import { useShownMonth } from '../../navigation/useShownMonth';
 import { useAttendanceMonth, useDayOf } from '../../services/attendance';
 import { skipToken } from '../../services/queries';
 import { useProfile } from '../../store/profile';
@@ -30,9 +31,7 @@ export default function MyAttendanceScreen({ refId, ...params }: Params): ReactE
   const wanted: Params | undefined = refId ? referred.data : params;
   const employeeId = wanted?.employeeId === profile.employeeId ? undefined : wanted?.employeeId;
   const date = dateField.safeParse(wanted?.date).data;
-  const month = date
-    ? monthOf(date)
-    : (monthField.safeParse(wanted?.month).data ?? monthOf(profile.today));
+  const month = useShownMonth(date ? monthOf(date) : wanted?.month);
   const query = useAttendanceMonth(wanted ? { employeeId, month } : skipToken);
   const show = (change: Params): void =>
     setParams({ employeeId, month, date: undefined, refId: undefined, ...change });

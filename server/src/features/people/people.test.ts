@@ -129,3 +129,19 @@ test('sending a record back as it was read leaves a rise to come alone', async (
   school.setClock('2027-03-01');
   expect((await admin.get(`/people/${id}`)).grossMonthly).toBe('36000.00');
 });
+
+test('a record says what its reader may change', async () => {
+  const head = await school.hire({ role: 'branch_admin' });
+  const teacher = await school.hire();
+  const otherAdmin = await school.hire({ role: 'admin' });
+  for (const [reader, { id }, mayDecide, mayManageAccount] of [
+    [admin, head, true, true],
+    [head, teacher, true, true],
+    [head, head, false, false],
+    [head, otherAdmin, true, false],
+    [otherAdmin, otherAdmin, false, true],
+    [teacher, teacher, false, false],
+  ]) {
+    expect(await reader.get(`/people/${id}`)).toMatchObject({ mayDecide, mayManageAccount });
+  }
+});

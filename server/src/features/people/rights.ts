@@ -1,6 +1,7 @@
-import type { Person } from '@school-hr/core/contract/people';
+import type { Person, PersonInFull } from '@school-hr/core/contract/people';
 import type { Posting } from '@school-hr/core/rules/calendar';
-import { assertMayDecide, assertMayManageAccount } from '../../access/admins';
+import { assertMayDecide, assertMayManageAccount, mayManageAccount } from '../../access/admins';
+import { loadMayDecide } from '../../access/mayDecide';
 import type { ScopedWork } from '../../access/scope';
 import type { Employee } from './employees';
 
@@ -14,6 +15,15 @@ const MATTERS: Record<string, Fields> = {
   'branch, hours or exemption from check-in': ['branchId', 'week', 'workStart', 'checkInRequired'],
   salary: ['grossMonthly'],
 };
+
+export async function withRights(work: ScopedWork, person: Person): Promise<PersonInFull> {
+  const decides = await loadMayDecide(work);
+  return {
+    ...person,
+    mayDecide: decides(person),
+    mayManageAccount: mayManageAccount(work, person.role),
+  };
+}
 
 /** Refuses a change to an employee within reach that is not this user's to make. */
 export async function assertMayChange(

@@ -8,12 +8,13 @@ import { editPeople } from './edit';
 import { requireEmployee } from './employees';
 import { invite } from './invite';
 import { removePerson } from './remove';
+import { withRights } from './rights';
 import { reviseSalaries } from './salaries';
 
 export const endpoints: Endpoint[] = [
   endpoint(peopleRoutes.list, listPeople),
   endpoint(peopleRoutes.headcount, (work, { branchId }) => countHeads(work, branchId)),
-  endpoint(peopleRoutes.get, (work, { id }) => readPerson(work, id)),
+  endpoint(peopleRoutes.get, async (work, { id }) => withRights(work, await readPerson(work, id))),
   endpoint(peopleRoutes.add, async (work, input) =>
     readPerson(
       work,
