@@ -66,3 +66,10 @@ button:focus-visible {
   font: 16px system-ui;
   cursor: pointer;
 }
+
+/* The input may be unseen, and Firefox has no time picker to show that it was chosen. */
+div:has(> .moment:focus) {
+  border-radius: 12px;
+  outline: 2px solid #3b82f6;
+  outline-offset: -2px;
+}

@@ -2,9 +2,13 @@ import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import Geolocation from '@react-native-community/geolocation';
 import { fireEvent, render, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
+import { getGenericPassword } from 'react-native-keychain';
 import { requestMultiple } from 'react-native-permissions';
+import Share from 'react-native-share';
+import { handOverFile } from './handOverFile';
 import { locate } from './location';
 import MomentInput from './MomentInput';
+import { vault } from './vault';
 
 beforeAll(() => jest.replaceProperty(Platform, 'OS', 'android'));
 
@@ -42,4 +46,23 @@ test('the date dialog opens once, on a date within its limits', () => {
 
   open.mock.lastCall[0].onValueChange({}, new Date(2099, 2, 4));
   expect(onChange).toHaveBeenCalledWith('2099-03-04');
+});
+
+test('a download, which comes with no type, is shared as what the server said it is', async () => {
+  global.FileReader = class {
+    readAsDataURL({ type }) {
+      this.result = `data:${type};base64,`;
+      this.onload();
+    }
+  };
+  const download = { type: '', size: 5, slice: (_start, _end, type) => ({ type }) };
+  await handOverFile(download, 'payslip.pdf', 'application/pdf');
+  expect(Share.open.mock.lastCall).toMatchObject([
+    { urls: ['data:application/pdf;base64,'], type: 'application/pdf' },
+  ]);
+});
+
+test('tokens that the keystore can no longer open count as none', async () => {
+  getGenericPassword.mockRejectedValueOnce(new Error('Could not decrypt'));
+  expect(await vault.read()).toBeNull();
 });
