@@ -10,6 +10,7 @@ import {
   standAt,
   test,
 } from './support/fixtures';
+import { withPatience } from './support/patience';
 
 test('an address that no institution knows is told so', async ({ signIn }) => {
   const page = await signIn({ email: uniqueEmail('stranger') });
@@ -110,7 +111,7 @@ test('a Wi-Fi login page is No connection, and check-in retries until it is past
 }) => {
   const teacher = await school.hire();
   school.setClock('2027-02-01 09:00');
-  const page = await signIn(teacher);
+  const page = await withPatience(await signIn(teacher));
   await standAt(page, 50);
   await page.route('**/check-in', route =>
     route.fulfill({ contentType: 'text/html', body: '<h1>Guest Wi-Fi</h1>' }),

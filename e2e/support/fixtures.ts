@@ -46,7 +46,10 @@ export const test = base.extend<Fixtures, { server: TestServer }>({
       await press(page, 'Send code');
       await page.getByLabel('Sign-in code').waitFor();
       await page.getByLabel('Sign-in code').fill(server.codeFor(email));
-      await page.getByRole('navigation').waitFor();
+      await page
+        .getByRole('navigation')
+        .or(seen(page, /^Not registered/))
+        .waitFor();
       return page;
     });
     await Promise.all(contexts.map(context => context.close()));
