@@ -73,11 +73,12 @@ export async function listBoard(
     const { ids } = await work.db.one<{ ids: string[] }>(sql`
       select array(select employee_id from ${await everyStanding(work, branchId)} s
         where standing = any(${wanted}) limit ${MOST_WORTH_SORTING}) as ids`);
-    // A few matches are fetched and sorted. Many are soon met by walking the staff list in order.
+    // A few matches are fetched and sorted. Many are soon met by walking the staff list in order,
+    // which the planner would not choose for `= any`, as it expects that to match almost nobody.
     andStands =
       ids.length < MOST_WORTH_SORTING
         ? sql`and e.id = any(${ids})`
-        : sql`and ${standing} = any(${wanted})`;
+        : sql`and array_position(${wanted}::text[], ${standing}) is not null`;
   }
   const page = await fetchPage<
     Omit<BoardRow, `${string}Time`> & Pick<RecordRow, 'checkIn' | 'checkOut'>
