@@ -4,7 +4,7 @@ import { formatDistance } from '@school-hr/core/rules/format';
 import Celebration from '../common/Celebration';
 import { STANDING_LOOKS } from './standings';
 
-export function describeArrival({ checkInTime, distanceM }: AttendanceRecord): string {
+function describeArrival({ checkInTime, distanceM }: AttendanceRecord): string {
   return `Checked in at ${checkInTime}, ${formatDistance(distanceM ?? 0)} from the campus centre`;
 }
 
