@@ -137,7 +137,7 @@ test('7. Payroll draft: two unpaid days of twenty take 3,000 from 30,000', async
   const page = await signIn(school.admin);
   await openTab(page, 'Payroll');
   await press(page, 'Generate draft');
-  await expect(button(page, /Meera Nair/)).toContainText(/₹27,000.00.*Leave without pay₹3,000.00/);
+  await expect(button(page, /Meera Nair/)).toContainText(/₹27,000.00.*Leave without pay−₹3,000.00/);
   await press(page, /Meera Nair/);
   await press(page, /^Leave without pay/);
   await expect(seen(page, '30,000 ÷ 20 days × 2: 9 and 10 February, unpaid leave')).toBeVisible();

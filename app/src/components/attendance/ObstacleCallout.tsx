@@ -22,7 +22,7 @@ const ADVICE: Record<Obstacle, { title: string; text: string }> = {
   },
   weak: {
     title: 'Weak location, retry',
-    text: `Your position is not known to within ${WORST_ACCURACY_M} m. Step outside or near a window, and switch on Wi-Fi.`,
+    text: `Your position is not known to within ${WORST_ACCURACY_M} metres. Step outside or near a window, and switch on Wi-Fi.`,
   },
   insecure: {
     title: 'This address is not secure',

@@ -32,7 +32,8 @@ export default function SetupScreen({ setupKey }: { setupKey: string }): ReactEl
         name="currency"
         kind="code"
         label="Currency"
-        hint="Such as INR, USD or GBP. It cannot be changed later."
+        placeholder="Such as INR, USD or GBP"
+        hint="It cannot be changed later."
       />
       <TextField form={form} name="adminName" kind="name" label="Your name" />
       <TextField

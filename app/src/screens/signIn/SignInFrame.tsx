@@ -33,7 +33,7 @@ export default function SignInFrame({
                 <Text kind={icon ? 'figure' : 'hero'} role="heading" aria-level={1} align="center">
                   {title}
                 </Text>
-                <Text tone="quiet" align="center">
+                <Text tone="quiet" align="center" style={styles.hint}>
                   {hint}
                 </Text>
               </Stack>
@@ -50,5 +50,6 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   page: { flexGrow: 1, justifyContent: 'center', padding: SPACE.xxl },
   column: { alignSelf: 'center', width: '100%', maxWidth: 400 },
+  hint: { alignSelf: 'stretch' },
   heading: { marginBottom: SPACE.md },
 });
