@@ -17,7 +17,7 @@ export default function Figure({ value, label, tone, onPress }: Props): ReactEle
   const shown = typeof value === 'number' ? formatCount(value) : value;
   const content = (
     <>
-      <Text kind="figure" tone={tone} align="center">
+      <Text kind="figure" tone={tone} align="center" maxFontSizeMultiplier={1.15}>
         {shown}
       </Text>
       <Text kind="caption" tone="quiet" align="center">
