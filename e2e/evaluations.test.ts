@@ -1,5 +1,6 @@
 import { startCycle } from '../server/test/evaluations';
 import { button, choose, expect, fill, openTab, press, seen, test, WIDE } from './support/fixtures';
+import { withPatience } from './support/patience';
 import { give } from './support/scores';
 
 test('from a self-review and “Submit and next” to the teacher’s acknowledgement', async ({
@@ -32,6 +33,7 @@ test('from a self-review and “Submit and next” to the teacher’s acknowledg
   await expect(seen(hers, 'No results yet')).toBeVisible();
 
   await his.goto(path);
+  await withPatience(hers);
   await press(his, 'Release branch');
   await press(his, 'Release');
   await seen(hers, 'Your result for Spring review is ready.').click();
@@ -93,6 +95,7 @@ test('an Admin names an evaluator, returns their form, releases, amends and expo
   await press(page, 'Name evaluator');
   await page.getByRole('searchbox').fill('harini');
   await press(page, /Harini/);
+  await withPatience(page);
   await choose(page, 'Science');
   await press(page, 'Name evaluator');
   await expect(seen(page, 'Named for 1 person')).toBeVisible();
@@ -107,6 +110,7 @@ test('an Admin names an evaluator, returns their form, releases, amends and expo
   await heads.goto(form);
   await expect(seen(heads, 'Look again at teaching')).toBeVisible();
   await give(heads, { Teaching: 4 });
+  await withPatience(heads);
   await press(heads, 'Submit');
   await expect(seen(heads, 'Submitted for Meera')).toBeVisible();
 

@@ -1,4 +1,5 @@
 import { choose, expect, fill, openTab, press, seen, test } from './support/fixtures';
+import { withPatience } from './support/patience';
 
 test('a notice shows its reach, arrives as a banner, and can be edited and deleted', async ({
   school,
@@ -12,6 +13,7 @@ test('a notice shows its reach, arrives as a banner, and can be edited and delet
   await fill(admin, { Title: 'Staff meeting', Message: '<b>Room 4</b> at three.' });
   await choose(admin, 'Teachers');
   await expect(seen(admin, 'Reaches 2 staff and 0 students')).toBeVisible();
+  await withPatience(teacher);
   await press(admin, 'Post');
 
   await seen(teacher, 'Notice: Staff meeting').click();

@@ -1,5 +1,6 @@
 import { payMonth } from '../server/test/payday';
 import { button, choose, expect, fill, openTab, press, seen, test, WIDE } from './support/fixtures';
+import { withPatience } from './support/patience';
 
 test('an Admin splits gross and sets up a provident fund by its live example', async ({
   school,
@@ -50,6 +51,7 @@ test('a rise for a department shows its cost first, and can be withdrawn', async
   await fill(page, { 'Rise (%)': '5' });
   await choose(page, 'Science');
   await expect(seen(page, 'From ₹30,000.00 to ₹31,500.00 a month.')).toBeVisible();
+  await withPatience(page);
   await press(page, 'Give the rise');
   await expect(seen(page, '1 salary revised')).toBeVisible();
 

@@ -1,5 +1,6 @@
 import { payrollOf } from '../server/test/payroll';
 import { choose, expect, fill, openTab, press, seen, test, WIDE } from './support/fixtures';
+import { withPatience } from './support/patience';
 
 async function confirm(page, action: string) {
   await press(page, action);
@@ -39,6 +40,7 @@ test('a bursar decides what is open, adds lectures, finalizes and publishes', as
   await expect(page).toHaveURL(/concern=changed/);
   await expect(seen(page, '−₹1,500.00 · Leave without pay')).toBeVisible();
   await confirm(page, 'Finalize');
+  await withPatience(page);
   await confirm(page, 'Publish');
   await expect(seen(page, 'February 2027 is published')).toBeVisible();
   expect((await arjun.get('/payslips')).items).toMatchObject([{ net: '38400.00' }]);
@@ -90,4 +92,19 @@ test('an Admin pays a missed month and settles what a leaver owes', async ({ sch
   await confirm(page, 'Mark as settled');
   await press(page, 'Close');
   await expect(seen(page, 'Nothing is waiting')).toBeVisible();
+});
+
+test('a draft leads to the advance that a leaver still owes', async ({ school, signIn }) => {
+  const payroll = payrollOf(school);
+  const { id: employeeId } = await payroll.employ({ exitDate: '2027-02-26' });
+  await school.admin.post('/advances', {
+    employeeId,
+    amount: '20000',
+    instalment: '6000',
+    firstMonth: '2027-02',
+  });
+  const page = await signIn(school.admin);
+  await page.goto(`/payroll/runs/${(await payroll.draft()).id}`);
+  await press(page, /1 leaver still owes an advance/);
+  await expect(seen(page, '₹20,000.00 owed')).toBeVisible();
 });

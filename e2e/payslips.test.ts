@@ -2,6 +2,7 @@ import { readFile } from 'node:fs/promises';
 import { payMonth } from '../server/test/payday';
 import { payrollOf } from '../server/test/payroll';
 import { expect, fill, openTab, press, seen, test, WIDE } from './support/fixtures';
+import { withPatience } from './support/patience';
 
 const WORKING = '30,000 ÷ 20 days × 2: 9 and 10 February, unpaid leave';
 
@@ -24,6 +25,7 @@ test('from unpaid leave to the teacher’s banner, payslip, print view and PDF',
   await openTab(page, 'Payslips');
   await expect(seen(page, '2 unpaid days')).toBeVisible();
   await expect(seen(page, 'No payslips yet')).toBeVisible();
+  await withPatience(page);
   await payMonth(school, '2027-02');
   await seen(page, /payslip.*February 2027|February 2027.*payslip/i).click();
 
@@ -41,7 +43,7 @@ test('from unpaid leave to the teacher’s banner, payslip, print view and PDF',
   await press(page, 'Print');
   await expect(page).toHaveTitle('Printing');
 
-  const pdf = await downloaded(page, () => press(page, 'Download PDF'));
+  const pdf = await downloaded(page, () => press(page, 'Save PDF'));
   expect([pdf.name, pdf.text.slice(0, 5)]).toEqual(['payslip-2027-02-T1.pdf', '%PDF-']);
   expect(complaints).toEqual([]);
   expect(await page.evaluate(() => JSON.stringify(localStorage))).not.toContain('27000.00');

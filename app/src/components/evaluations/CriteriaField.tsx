@@ -5,7 +5,6 @@ import { FULL_WEIGHT, weightOf } from '@school-hr/core/rules/evaluation';
 import { SUPPORT_CRITERIA, TEACHING_CRITERIA } from '@school-hr/core/rules/evaluationTemplates';
 import { ask } from '../../platform/dialog';
 import { useCycles } from '../../services/evaluations';
-import Button from '../common/Button';
 import Callout from '../common/Callout';
 import Pills from '../common/Pills';
 import Section from '../common/Section';

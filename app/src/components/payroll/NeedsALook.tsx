@@ -2,6 +2,7 @@ import { useState, type ReactElement } from 'react';
 import type { PayrollRun } from '@school-hr/core/contract/payroll';
 import type { Concern, LooseEnds } from '@school-hr/core/contract/payrollRuns';
 import { plural } from '@school-hr/core/rules/format';
+import { go } from '../../navigation/go';
 import { useLooseEnds, useRunReview } from '../../services/payroll';
 import type { Tone } from '../../theme';
 import Columns from '../common/Columns';
@@ -42,6 +43,7 @@ export default function NeedsALook({
   const ends = useLooseEnds({ id: run.id }).data;
   const { outdated, undecided = 0, paidForNow = 0, concerns } = review.data ?? {};
   const { flagged = 0, absences = 0, bank: newAccounts = 0 } = concerns ?? {};
+  const owing = review.data?.leaversWithAdvances ?? 0;
   const missed = ends?.missedMonths.count ?? 0;
   const debtors = ends?.debts.count ?? 0;
   const close = (): void => setSheet(undefined);
@@ -111,6 +113,14 @@ export default function NeedsALook({
       title: `${plural(debtors, 'leaver was', 'leavers were')} overpaid`,
       hint: 'There is no pay left to recover it from.',
       onPress: () => setSheet('debts'),
+    },
+    {
+      applies: owing,
+      icon: 'exit-outline',
+      tone: 'amber',
+      title: `${plural(owing, 'leaver still owes', 'leavers still owe')} an advance`,
+      hint: 'Raise the last instalment, or mark it settled.',
+      onPress: () => go('Advances'),
     },
   ];
   const matters = possible.filter(matter => matter.applies);

@@ -4,6 +4,9 @@ import Card from '../common/Card';
 import Stack from '../common/Stack';
 import Text from '../common/Text';
 
+// A longer amount would break across two lines on a small phone.
+const LONGEST_HERO = 14;
+
 interface Props {
   label: string;
   amount: string;
@@ -18,14 +21,14 @@ export default function MoneyCard({
   onPress,
   children,
 }: PropsWithChildren<Props>): ReactElement {
-  const money = useMoney();
+  const shown = useMoney()(amount);
   return (
     <Card gradient="money" onPress={onPress}>
       <Stack gap="xs">
         <Text kind="label" tone="quiet">
           {label}
         </Text>
-        <Text kind="hero">{money(amount)}</Text>
+        <Text kind={shown.length > LONGEST_HERO ? 'figure' : 'hero'}>{shown}</Text>
         {hint ? (
           <Text kind="caption" tone="quiet">
             {hint}

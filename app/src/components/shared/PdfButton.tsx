@@ -6,6 +6,6 @@ export default function PdfButton({ onPress }: { onPress(): Promise<void> }): Re
   return IS_PHONE_APP ? (
     <Button label="Share PDF" icon="share-outline" onPress={onPress} />
   ) : (
-    <Button label="Download PDF" icon="download-outline" onPress={onPress} />
+    <Button label="Save PDF" icon="download-outline" onPress={onPress} />
   );
 }

@@ -41,9 +41,10 @@ function RunPayslips({ run, q, concern, onDownloads }: Props): ReactElement {
   const [opened, setOpened] = useState<RunPayslip>();
   const filter = (chosen?: Concern): void => setParams({ concern: chosen });
   const table = { columns: PAYSLIP_COLUMNS, selectedId: opened?.id, onPress: setOpened };
+  const isWide = useIsWide();
   const fitsTable = useWindowDimensions().width >= TABLE_FROM;
   // On a phone the overview would push what was asked for below the fold, or under the keyboard.
-  const showsOverview = useIsWide() || !(q || concern);
+  const showsOverview = isWide || !(q || concern);
   const header = (
     <>
       {showsOverview && <RunSummary run={run} />}
@@ -71,6 +72,8 @@ function RunPayslips({ run, q, concern, onDownloads }: Props): ReactElement {
   return (
     <>
       <PagedList<RunPayslip>
+        // Returns to the top when a filter takes the overview away.
+        key={!isWide && concern ? 'filtered' : 'whole'}
         list={useRunPayslips({ id: run.id, q, concern })}
         header={header}
         empty={{
