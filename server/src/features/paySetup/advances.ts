@@ -2,7 +2,6 @@ import type { AdvanceRecord, advanceRoutes } from '@school-hr/core/contract/adva
 import type { Page } from '@school-hr/core/contract/fields';
 import type { InputOf } from '@school-hr/core/contract/route';
 import { differences } from '@school-hr/core/rules/changes';
-import { monthOf } from '@school-hr/core/rules/dates';
 import { subtract, ZERO } from '@school-hr/core/rules/money';
 import type { Advance } from '@school-hr/core/rules/payroll/recoveries';
 import { assertMayDecide, type Subject } from '../../access/admins';
@@ -15,7 +14,7 @@ import { audit, edited } from '../../work/audit';
 import { createOnce } from '../../work/createOnce';
 import { readAmount, showAmount } from '../../work/localise';
 import { EMPLOYEES, requireEmployee } from '../people';
-import { paySetupChanged } from './events';
+import { draftInputsChanged } from './events';
 import { STILL_OWED } from './recoveries';
 import { requireDecidable } from './rights';
 
@@ -67,25 +66,22 @@ export async function listAdvances(
   return mapPage(page, row => present(work, row, mayDecide(row)));
 }
 
-/** An advance touches no finalized month, so this only waits for a run that is being finalized. */
-function awaitPayroll(work: ScopedWork): Promise<void> {
-  const month = monthOf(work.today);
-  return paySetupChanged.emit(work, {
-    employeeIds: [],
-    branchId: null,
-    firstMonth: month,
-    lastMonth: month,
-  });
-}
-
 /** An advance that this user may change. */
-async function holdAdvance(work: ScopedWork, id: string): Promise<AdvanceRecord & Subject> {
+async function requireAdvance(work: ScopedWork, id: string): Promise<AdvanceRecord & Subject> {
   const found = await work.db.first<AdvanceRow>(sql`
     select ${ADVANCE_COLUMNS} from ${ADVANCES}
-    where a.id = ${id} and a.institution_id = ${work.institution.id} for update of a`);
+    where a.id = ${id} and a.institution_id = ${work.institution.id}`);
   const row = scoped(work, 'advance', found);
   await assertMayDecide(work, [row], 'advance');
   return present(work, row, true);
+}
+
+/** The advance as it is once no other edit, and no Finalize that recovers it, is under way. */
+async function holdAdvance(work: ScopedWork, id: string): Promise<AdvanceRecord & Subject> {
+  const { employeeId } = await requireAdvance(work, id);
+  await requireEmployee(work, employeeId, { lock: true });
+  await draftInputsChanged.emit(work, { employeeIds: [employeeId] });
+  return requireAdvance(work, id);
 }
 
 export async function addAdvance(
@@ -101,15 +97,15 @@ export async function addAdvance(
         ${readAmount(work, 'instalment', instalment)}, ${firstMonth}, ${note}, ${work.today})`);
     const after = { amount, instalment, firstMonth, note };
     audit(work, { action: 'advance.added', recordId: id, subjectId: userId, after });
+    await draftInputsChanged.emit(work, { employeeIds: [employeeId] });
   });
-  return holdAdvance(work, added);
+  return requireAdvance(work, added);
 }
 
 export async function editAdvance(
   work: ScopedWork,
   input: InputOf<typeof advanceRoutes.edit>,
 ): Promise<AdvanceRecord> {
-  await awaitPayroll(work);
   const before = await holdAdvance(work, input.id);
   const { id, amount, instalment, firstMonth, note, settled } = { ...before, ...input };
   const settledOn = (settled ?? before.settledOn) ? (before.settledOn ?? work.today) : null;
@@ -118,7 +114,7 @@ export async function editAdvance(
       instalment = ${readAmount(work, 'instalment', instalment)},
       first_month = ${firstMonth}, note = ${note}, settled_on = ${settledOn}
     where id = ${id}`);
-  const after = await holdAdvance(work, id);
+  const after = await requireAdvance(work, id);
   audit(work, {
     action: 'advance.edited',
     recordId: id,
@@ -129,7 +125,6 @@ export async function editAdvance(
 }
 
 export async function removeAdvance(work: ScopedWork, id: string): Promise<void> {
-  await awaitPayroll(work);
   const advance = await holdAdvance(work, id);
   if (!(await work.db.run(sql`delete from advances where id = ${id} and recovered = 0`))) {
     throw conflict('Part of this advance has been recovered. Mark it as settled instead.');

@@ -10,6 +10,9 @@ export const paySetupChanged = new DomainEvent<{
   lastMonth: IsoMonth | null;
 }>();
 
+/** Drafts may now come out otherwise, but no finalized month does. Null is everyone. */
+export const draftInputsChanged = new DomainEvent<{ employeeIds: string[] | null }>();
+
 export const payRuleDeleted = new DomainEvent<{
   id: string;
   employeeId: string | null;

@@ -3,7 +3,7 @@ import type { Feature } from '../../feature';
 import { endpoints } from './routes';
 
 export { bankChangedSince, bankDetailsOf, saveBankDetails } from './bank';
-export { payRuleDeleted, paySetupChanged, salarySplitChanged } from './events';
+export { draftInputsChanged, payRuleDeleted, paySetupChanged, salarySplitChanged } from './events';
 export { openingPayOf, setOpeningPay } from './opening';
 export { loadPayPolicy } from './policy';
 export { openAdvancesOf, recordRecoveries, STILL_OWED } from './recoveries';

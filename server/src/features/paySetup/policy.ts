@@ -3,7 +3,7 @@ import type { PayPolicy } from '@school-hr/core/rules/payroll/calculate';
 import { lock, sql } from '../../db/sql';
 import { audit, edited } from '../../work/audit';
 import type { Work } from '../../work/work';
-import { salarySplitChanged } from './events';
+import { draftInputsChanged, salarySplitChanged } from './events';
 
 const DEFAULT_POLICY: PayPolicy = { financialYearStart: 1, deductAbsence: true, split: [] };
 
@@ -41,5 +41,6 @@ export async function editPayPolicy(work: Work, wanted: Partial<PayPolicy>): Pro
     recordId: work.institution.id,
     ...edited(current, change),
   });
+  await draftInputsChanged.emit(work, { employeeIds: null });
   return policy;
 }

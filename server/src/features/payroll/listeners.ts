@@ -1,4 +1,4 @@
-import { FOREVER, monthOf, type IsoDate } from '@school-hr/core/rules/dates';
+import { BEGINNING, FOREVER, monthOf, type IsoDate } from '@school-hr/core/rules/dates';
 import { sql, when, type Sql } from '../../db/sql';
 import { conflict } from '../../errors';
 import type { Listener } from '../../work/events';
@@ -6,7 +6,7 @@ import type { Work } from '../../work/work';
 import { attendanceChanged } from '../attendance';
 import { calendarChanged } from '../calendar';
 import { leaveDaysChanged } from '../leave';
-import { paySetupChanged } from '../paySetup';
+import { draftInputsChanged, paySetupChanged } from '../paySetup';
 import {
   employeeDeleting,
   employeesAdded,
@@ -117,6 +117,9 @@ export const listeners: Listener[] = [
   attendanceChanged.listener(noteChange),
   paySetupChanged.listener((work, { firstMonth, lastMonth, ...whom }) =>
     noteChange(work, { ...whom, start: firstMonth, end: lastMonth ?? FOREVER }),
+  ),
+  draftInputsChanged.listener((work, whom) =>
+    noteChange(work, { ...whom, start: BEGINNING, end: BEGINNING }),
   ),
   salaryCorrecting.listener(guardSalary),
   employeeDeleting.listener(takeOutOfDrafts),

@@ -111,6 +111,24 @@ test.each([
     () => admin.patch(`/people/${teacher.id}`, { exitDate: '2027-01-20' }),
   ],
   ['a rule is added', () => school.addRule({ type: 'fixed', amount: '200' })],
+  [
+    'an advance is entered',
+    () =>
+      admin.post('/advances', {
+        employeeId: teacher.id,
+        amount: '900',
+        instalment: '300',
+        firstMonth: '2027-02',
+        note: '',
+      }),
+  ],
+  [
+    'the salary is split',
+    () =>
+      admin.patch('/payroll/settings', {
+        split: [{ id: crypto.randomUUID(), name: 'Basic', percent: 100 }],
+      }),
+  ],
 ])('a draft is outdated, and not finalized, once %s', async (_, change) => {
   const run = await school.draft();
   await change();
