@@ -92,14 +92,6 @@ export const accountRoutes = {
     input: enteredCode.extend(delivery),
     output: tokens,
   }),
-  enterDemo: route({
-    method: 'POST',
-    path: '/auth/demo',
-    summary: 'Sign in as a demo account; 404 outside the demo',
-    action: 'open',
-    input: z.object({ email, ...delivery }),
-    output: tokens,
-  }),
   refresh: route({
     method: 'POST',
     path: '/auth/refresh',

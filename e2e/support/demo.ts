@@ -1,7 +1,7 @@
 import type { BrowserContextOptions, Page } from '@playwright/test';
 import { ROLE_NAMES, type Role } from '@school-hr/core/contract/actions';
-import { CAST } from '../../server/src/demo/cast';
 import { makeUpSchool } from '../../server/src/demo/school';
+import { DEMO_SHORTCUTS } from '../../server/src/demo/shortcuts';
 import { startServer, type TestServer } from '../../server/test/server';
 import { test as base, expect, press } from './fixtures';
 
@@ -14,7 +14,7 @@ interface Fixtures {
 export const test = base.extend<Fixtures, { demo: TestServer }>({
   demo: [
     async ({}, provide) => {
-      const server = await startServer({}, { demoAccounts: Object.values(CAST) });
+      const server = await startServer({}, DEMO_SHORTCUTS);
       server.setClock('2027-01-20T05:00:00Z');
       await makeUpSchool(server.runtime, { employees: 40, months: 2, seed: 7 });
       await provide(server);

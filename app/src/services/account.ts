@@ -1,4 +1,5 @@
 import { accountRoutes, type NewInstitution, type Tokens } from '@school-hr/core/contract/accounts';
+import { demoRoutes } from '@school-hr/core/contract/demo';
 import { serviceRoutes } from '@school-hr/core/contract/service';
 import { isSame } from '@school-hr/core/rules/changes';
 import { vault } from '../platform/vault';
@@ -37,7 +38,7 @@ export async function signInWithCode(challengeId: string, code: string): Promise
 }
 
 export async function enterDemo(email: string): Promise<void> {
-  await completeSignIn(await call(accountRoutes.enterDemo, { email, ...vault.delivery }));
+  await completeSignIn(await call(demoRoutes.enter, { email, ...vault.delivery }));
 }
 
 export async function setUpInstitution(key: string, institution: NewInstitution): Promise<void> {

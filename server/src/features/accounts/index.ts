@@ -3,6 +3,7 @@ import type { Feature } from '../../feature';
 import { forgetExpired } from './housekeeping';
 import { endpoints } from './routes';
 
+export { signInAs } from './delivery';
 export { institutionFounded } from './events';
 export { addInstitution, issueSetupLink } from './setup';
 export { beginSignIn } from './signIns';

@@ -25,7 +25,6 @@ export const accounts: RouteTable = {
   'GET /openapi.json': [OPEN],
   'GET /auth/options': [OPEN],
   'POST /auth/setup': [anyone(403), () => SET_UP],
-  'POST /auth/demo': [anyone(404), ({ email }) => ({ email })],
   'POST /auth/start': [OPEN, ({ email }) => ({ email })],
   'POST /auth/verify': [OPEN, ({ proofs }) => proofs.mailedCode],
   'POST /auth/refresh': [OPEN, ({ proofs: { refreshToken } }) => ({ refreshToken })],
