@@ -10,6 +10,7 @@ import { later, type IsoDate } from '@school-hr/core/rules/dates';
 import { groupBy } from '@school-hr/core/rules/grouping';
 import { statementOn, totalDays } from '@school-hr/core/rules/leave/ledger';
 import { leaveYearOf, within } from '@school-hr/core/rules/leave/years';
+import { loadMayDecide } from '../../access/mayDecide';
 import type { ScopedWork } from '../../access/scope';
 import { fetchPage, mapPage } from '../../db/paging';
 import { sql } from '../../db/sql';
@@ -17,7 +18,7 @@ import type { Work } from '../../work/work';
 import { requireEmployee, type Employee } from '../people';
 import { openBooks, type Books } from './books';
 import { loadLeaveTypes, requireType, TYPE_COLUMNS, TYPE_ORDER, type StoredType } from './policy';
-import { BOOKING_COLUMNS, CHARGED_TO_REQUEST, loadAuthority, type Booking } from './requests';
+import { BOOKING_COLUMNS, CHARGED_TO_REQUEST, type Booking } from './requests';
 
 type Statement = LeaveBalance & { lines: LedgerLine[] };
 
@@ -110,6 +111,6 @@ export async function readLedger(
     ...statementOf(employee, type),
     employeeId: employee.id,
     employeeName: employee.name,
-    mayAdjust: type.paid && (await loadAuthority(work))(employee),
+    mayAdjust: type.paid && (await loadMayDecide(work))(employee),
   };
 }

@@ -3,8 +3,8 @@ import type { LeaveRequest, leaveRoutes } from '@school-hr/core/contract/leave';
 import type { InputOf } from '@school-hr/core/contract/route';
 import type { IsoDate } from '@school-hr/core/rules/dates';
 import { formatRange } from '@school-hr/core/rules/format';
-import { loadDeciders, type Subject } from '../../access/admins';
-import { reachOf } from '../../access/policy';
+import type { Subject } from '../../access/admins';
+import { loadMayDecide } from '../../access/mayDecide';
 import { scoped, usersInView, type ScopedWork } from '../../access/scope';
 import { fetchPage, mapPage } from '../../db/paging';
 import { sql, when, type Sql } from '../../db/sql';
@@ -48,17 +48,8 @@ export function inWords({ start, end }: Pick<Booking, 'start' | 'end'>): string 
   return `leave for ${formatRange(start, end)}`;
 }
 
-/** Says for anyone within reach whether this user decides on their leave. */
-export async function loadAuthority(work: ScopedWork): Promise<(subject: Subject) => boolean> {
-  if (!reachOf(work.actor.role, 'leave.manage')) {
-    return () => false;
-  }
-  const decidersOf = await loadDeciders(work);
-  return subject => decidersOf(subject).includes(work.actor.userId);
-}
-
 async function presenter(work: ScopedWork): Promise<(row: RequestRow) => LeaveRequest> {
-  const decides = await loadAuthority(work);
+  const decides = await loadMayDecide(work);
   return row => {
     const isOwn = row.userId === work.actor.userId;
     const isWaiting = row.state === 'pending' || row.change?.state === 'pending';
