@@ -139,3 +139,5 @@ create table notifications (
   created_at timestamptz not null,
   primary key (user_id, seq)
 );
+create unique index notifications_by_id on notifications (id);
+create index notifications_by_age on notifications (institution_id, created_at);

@@ -28,6 +28,3 @@ create table holidays (
 );
 create unique index holidays_once
   on holidays (institution_id, starts_on, ends_on, branch_id, lower(name)) nulls not distinct;
-
-create unique index notifications_by_id on notifications (id);
-create index notifications_by_age on notifications (institution_id, created_at);
