@@ -1,4 +1,5 @@
 import type { Page } from '@playwright/test';
+import { DAY_MS } from '@school-hr/core/rules/dates';
 import { uniqueEmail, type School } from '../server/test/school';
 import { choose, expect, fill, goOffline, openTab, press, seen, test } from './support/fixtures';
 
@@ -14,7 +15,12 @@ async function classOfTwo({ admin, branch }: School) {
       email: uniqueEmail(),
     });
   const [ira, om] = [await enrol('Ira Das', '1'), await enrol('Om Rao', '2')];
-  return { ira, om, path: `/classes/${ira.classId}` };
+  const path = `/classes/${ira.classId}`;
+  const marksOn = async (date: string) =>
+    (await admin.get(`${path}/attendance?date=${date}`)).students.map(
+      ({ present }: { present: boolean }) => present,
+    );
+  return { ira, om, path, marksOn };
 }
 
 test('a Branch Admin adds, finds, edits and removes students', async ({ school, signIn }) => {
@@ -76,13 +82,9 @@ test('marks made offline are sent later, unless a colleague saved first', async 
   school,
   signIn,
 }) => {
-  const { ira, om, path } = await classOfTwo(school);
+  const { ira, om, path, marksOn } = await classOfTwo(school);
   const teacher = await school.hire();
   await school.admin.patch(path, { teacherIds: [teacher.id] });
-  const marksOn = async (date: string) =>
-    (await school.admin.get(`${path}/attendance?date=${date}`)).students.map(
-      ({ present }: { present: boolean }) => present,
-    );
   const page = await signIn(teacher);
   await page.goto(path);
   await expect(mark(page, 'Om Rao')).toBeChecked();
@@ -108,4 +110,33 @@ test('marks made offline are sent later, unless a colleague saved first', async 
   expect(await marksOn('2027-01-29')).toEqual([false, false]);
   await press(page, 'Replace with mine');
   await expect.poll(() => marksOn('2027-01-29')).toEqual([true, false]);
+});
+
+test('offline since yesterday, a class is marked for today', async ({ school, signIn }) => {
+  const { path, marksOn } = await classOfTwo(school);
+  const teacher = await school.hire();
+  await school.admin.patch(path, { teacherIds: [teacher.id] });
+  school.setClock('2027-02-01 09:35');
+  const page = await signIn(teacher);
+  await page.goto('/classes');
+  await press(page, /7 A/);
+  await press(page, 'Save attendance');
+  await expect(seen(page, /^Saved by/)).toBeVisible();
+  await press(page, 'Back');
+  await expect(seen(page, 'Marked today')).toBeVisible();
+  await expect(seen(page, /^Last updated 09:3\d$/)).toBeVisible();
+
+  await goOffline(page);
+  school.setClock('2027-02-02 09:35');
+  await page.clock.install({ time: Date.now() + DAY_MS });
+  await page.reload();
+  await expect(seen(page, /Last updated 1 Feb 2027, 09:3\d$/)).toBeVisible();
+  await press(page, /7 A.*Not marked/);
+  await mark(page, 'Om Rao').click();
+  await press(page, 'Save attendance');
+  await expect(seen(page, 'Waiting for a connection')).toBeVisible();
+  await page.context().setOffline(false);
+
+  await expect.poll(() => marksOn('2027-02-02')).toEqual([true, false]);
+  expect(await marksOn('2027-02-01')).toEqual([true, true]);
 });

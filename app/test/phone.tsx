@@ -15,6 +15,7 @@ export const TEACHER = {
   employeeId: 'employee',
   institution: { name: 'Hillside School', currency: 'INR', currencyDigits: 2 },
   today: '2027-02-01',
+  time: '08:00:00',
   can: Object.fromEntries(
     [
       'account.use',

@@ -28,6 +28,10 @@ export const profile = z.object({
 });
 export type Profile = z.infer<typeof profile>;
 
+/** `time` is what the institution's clock shows, as `HH:mm:ss`. */
+const timedProfile = profile.extend({ time: z.string() });
+export type TimedProfile = z.infer<typeof timedProfile>;
+
 export const tokens = z.object({
   accessToken: z.string(),
   refreshToken: z.string().optional(),
@@ -114,6 +118,6 @@ export const accountRoutes = {
     summary: 'The signed-in user; 404 without a profile',
     action: 'account.use',
     input: nothing,
-    output: profile,
+    output: timedProfile,
   }),
 };

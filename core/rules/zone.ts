@@ -23,6 +23,12 @@ export function wallClock(instant: Date | string, timeZone: string): WallClock {
   return { date: text.slice(0, 10), time: text.slice(-5) };
 }
 
+/** What the same clock shows that much later. It needs no zone, and so misses a change of the clocks. */
+export function clockAfter({ date, time }: WallClock, elapsedMs: number): WallClock {
+  const text = new Date(Date.parse(`${date}T${time}Z`) + elapsedMs).toISOString();
+  return { date: text.slice(0, 10), time: text.slice(11, 16) };
+}
+
 export function isTimeZone(name: string): boolean {
   try {
     return Boolean(new Intl.DateTimeFormat('en', { timeZone: name }));

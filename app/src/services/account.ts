@@ -1,4 +1,9 @@
-import { accountRoutes, type NewInstitution, type Tokens } from '@school-hr/core/contract/accounts';
+import {
+  accountRoutes,
+  type NewInstitution,
+  type Profile,
+  type Tokens,
+} from '@school-hr/core/contract/accounts';
 import { demoRoutes } from '@school-hr/core/contract/demo';
 import { serviceRoutes } from '@school-hr/core/contract/service';
 import { isSame } from '@school-hr/core/rules/changes';
@@ -6,6 +11,7 @@ import { vault } from '../platform/vault';
 import { store, storeNow } from '../store';
 import { ownerLeft, profileLoaded } from '../store/slices/account';
 import { preferred } from '../store/slices/preferences';
+import { clockRead, schoolTimeAt } from '../store/slices/schoolClock';
 import { api } from './api';
 import { asFailure } from './failure';
 import { call } from './http';
@@ -18,10 +24,16 @@ export async function chooseServer(serverUrl: string): Promise<void> {
   store.dispatch(preferred({ serverUrl }));
 }
 
+async function fetchProfile(): Promise<Profile> {
+  const { time, ...profile } = await call(accountRoutes.me, {});
+  store.dispatch(clockRead({ date: profile.today, time, readAt: Date.now() }));
+  return profile;
+}
+
 /** Throws a `not_registered` failure for an address that no institution knows. */
 export async function completeSignIn(tokens: Tokens): Promise<void> {
   await vault.write(tokens);
-  const profile = await call(accountRoutes.me, {});
+  const profile = await fetchProfile();
   store.dispatch(api.util.resetApiState());
   if (profile.id !== store.getState().account.ownerId) {
     store.dispatch(ownerLeft());
@@ -45,9 +57,20 @@ export async function setUpInstitution(key: string, institution: NewInstitution)
   await completeSignIn(await call(accountRoutes.setUp, { ...institution, key, ...vault.delivery }));
 }
 
+/** Does not wait for the server, or a class marked offline would be filed under yesterday. */
+function turnToNewDate(): void {
+  const state = store.getState();
+  const { profile } = state.account;
+  const today = schoolTimeAt(state, Date.now())?.date;
+  if (profile && today && today > profile.today) {
+    store.dispatch(profileLoaded({ ...profile, today }));
+  }
+}
+
 /** Picks up a new date, role or branch. When it fails, the stored profile serves until the next try. */
 export async function reloadProfile(): Promise<void> {
-  const fresh = await call(accountRoutes.me, {}).catch(() => null);
+  turnToNewDate();
+  const fresh = await fetchProfile().catch(() => null);
   const { profile } = store.getState().account;
   if (fresh && fresh.id === profile?.id && !isSame(fresh, profile)) {
     store.dispatch(profileLoaded(fresh));

@@ -1,9 +1,12 @@
 import { skipToken, type SkipToken } from '@reduxjs/toolkit/query';
 import { createContext, useContext, useEffect, useEffectEvent, useRef } from 'react';
+import { shallowEqual } from 'react-redux';
 import type { Page } from '@school-hr/core/contract/fields';
 import type { ReplyOf, RequestOf, Route } from '@school-hr/core/contract/route';
+import type { WallClock } from '@school-hr/core/rules/zone';
 import { store, useStored } from '../store';
 import { copyDropped, copyKept } from '../store/slices/offlineCopies';
+import { schoolTimeAt } from '../store/slices/schoolClock';
 import { api, SERVER_DATA } from './api';
 import { asFailure, type Failure } from './failure';
 import { call } from './http';
@@ -29,6 +32,11 @@ export interface ListQuery<Item> extends Query<Item[]> {
   loadMore(): void;
   /** Lets a long list refresh only the pages that are being read. */
   noteRowInView?(row: number): void;
+}
+
+/** When a query's data was fetched, by the institution's clock. */
+export function useFetchTime({ fetchedAt }: Query<unknown>): WallClock | undefined {
+  return useStored(state => schoolTimeAt(state, fetchedAt), shallowEqual);
 }
 
 type ItemOf<R extends Route> = ReplyOf<R> extends Page<infer Item extends object> ? Item : never;

@@ -7,6 +7,7 @@ import { account } from './slices/account';
 import { drafts, DRAFTS_VERSION } from './slices/drafts';
 import { offlineCopies, roomNeeded } from './slices/offlineCopies';
 import { preferences } from './slices/preferences';
+import { schoolClock } from './slices/schoolClock';
 
 let failedWrites = 0;
 const ON_DEVICE = {
@@ -23,7 +24,9 @@ const storedDrafts = persistReducer(
   drafts.reducer,
 );
 
-const reducer = combineSlices(api, account, offlineCopies, preferences, { drafts: storedDrafts });
+const reducer = combineSlices(api, account, offlineCopies, preferences, schoolClock, {
+  drafts: storedDrafts,
+});
 export type State = ReturnType<typeof reducer>;
 
 // The live cache holds pay. Only what a service chooses to copy out of it reaches the device.

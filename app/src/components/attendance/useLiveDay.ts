@@ -1,6 +1,7 @@
 import { useEffect, useReducer } from 'react';
 import type { MyDay } from '@school-hr/core/contract/attendance';
 import { MINUTE_MS } from '@school-hr/core/rules/dates';
+import { clockAfter } from '@school-hr/core/rules/zone';
 import { useMyDay } from '../../services/attendance';
 import type { Query } from '../../services/queries';
 
@@ -13,8 +14,7 @@ const UNKNOWN_DAY = {
 };
 
 function movedOn(day: MyDay, elapsedMs: number): MyDay {
-  const clock = new Date(Date.parse(`${day.date}T${day.time}Z`) + elapsedMs).toISOString();
-  const [date, time] = [clock.slice(0, 10), clock.slice(11, 16)];
+  const { date, time } = clockAfter(day, elapsedMs);
   if (date === day.date) {
     return { ...day, time };
   }

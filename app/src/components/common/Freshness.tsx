@@ -1,24 +1,22 @@
-import { isToday } from 'date-fns/isToday';
-import { lightFormat } from 'date-fns/lightFormat';
 import type { ReactElement } from 'react';
 import { formatDate } from '@school-hr/core/rules/format';
-import type { Query } from '../../services/queries';
+import { useFetchTime, type Query } from '../../services/queries';
+import { useProfile } from '../../store/profile';
 import Button from './Button';
 import Icon from './Icon';
 import Row from './Row';
 import Text from './Text';
 
 /** The "Last updated" line, which also says why there is nothing newer. */
-export default function Freshness({
-  query: { fetchedAt, failure, refetch },
-}: {
-  query: Query<unknown>;
-}): ReactElement | null {
-  if (!fetchedAt) {
+export default function Freshness({ query }: { query: Query<unknown> }): ReactElement | null {
+  const { failure, refetch } = query;
+  const fetched = useFetchTime(query);
+  const { today } = useProfile();
+  if (!fetched) {
     return null;
   }
-  const day = isToday(fetchedAt) ? '' : `${formatDate(lightFormat(fetchedAt, 'yyyy-MM-dd'))}, `;
-  const updated = `Last updated ${day}${lightFormat(fetchedAt, 'HH:mm')}`;
+  const day = fetched.date === today ? '' : `${formatDate(fetched.date)}, `;
+  const updated = `Last updated ${day}${fetched.time}`;
   if (!failure) {
     return (
       <Text kind="caption" tone="quiet">

@@ -11,8 +11,9 @@ import Screen from '../../components/common/Screen';
 import SearchBox from '../../components/common/SearchBox';
 import { go, useSetParams } from '../../navigation/go';
 import { useDrafts } from '../../services/drafts';
+import { useFetchTime } from '../../services/queries';
 import { useClasses } from '../../services/students';
-import { useReach } from '../../store/profile';
+import { useProfile, useReach } from '../../store/profile';
 
 interface Params {
   q?: string;
@@ -25,6 +26,8 @@ const UNMARKED: BadgeLook = { label: 'Not marked', tone: 'grey' };
 export default function ClassesScreen({ q, branchId }: Params): ReactElement {
   const setParams = useSetParams<Params>();
   const manages = useReach('students.manage');
+  const list = useClasses({ q, branchId });
+  const isFromToday = useFetchTime(list)?.date === useProfile().today;
   const header = (
     <>
       {useDrafts(classRoutes.mark).map(draft => {
@@ -53,7 +56,7 @@ export default function ClassesScreen({ q, branchId }: Params): ReactElement {
   return (
     <Screen title="Class attendance" fixed>
       <PagedList
-        list={useClasses({ q, branchId })}
+        list={list}
         header={header}
         empty={{
           icon: 'school-outline',
@@ -69,7 +72,7 @@ export default function ClassesScreen({ q, branchId }: Params): ReactElement {
               manages && (teachers.map(teacher => teacher.name).join(', ') || 'No teacher'),
             ]}
             leading={<IconDisc icon="school-outline" />}
-            trailing={<Badge {...(markedToday ? MARKED : UNMARKED)} />}
+            trailing={<Badge {...(markedToday && isFromToday ? MARKED : UNMARKED)} />}
             onPress={() => go('RollCall', { classId: id })}
           />
         )}

@@ -40,8 +40,7 @@ export default function RollCallScreen({ classId, date: chosen }: Params): React
       <DatePicker
         label="Date"
         value={date}
-        // A phone that has been offline since yesterday does not know today's date.
-        max={query.failure?.isOffline ? undefined : today}
+        max={today}
         onChange={picked => setParams({ date: picked })}
       />
       {marking.state === 'conflict' && (
