@@ -29,9 +29,10 @@ export function clockAfter({ date, time }: WallClock, elapsedMs: number): WallCl
   return { date: text.slice(0, 10), time: text.slice(11, 16) };
 }
 
+/** Intl takes abbreviations too, but reads BST as Bangladesh and gives EST no summer time. */
 export function isTimeZone(name: string): boolean {
   try {
-    return Boolean(new Intl.DateTimeFormat('en', { timeZone: name }));
+    return /^UTC$|\//i.test(name) && Boolean(new Intl.DateTimeFormat('en', { timeZone: name }));
   } catch {
     return false;
   }
