@@ -70,6 +70,14 @@ export function plural(count: number, one: string, many: string = `${one}s`): st
   return `${formatCount(count)} ${count === 1 ? one : many}`;
 }
 
+/** To the nearest whole number, except that 100 means all and 0 means none. */
+export function wholePercent(part: number, whole: number): number {
+  if (part === 0) {
+    return 0;
+  }
+  return part === whole ? 100 : Math.min(99, Math.max(1, Math.round((100 * part) / whole)));
+}
+
 /** "50 m", "1.2 km" */
 export function formatDistance(metres: number): string {
   return metres < 1000 ? `${metres} m` : `${formatCount(Math.round(metres / 100) / 10)} km`;

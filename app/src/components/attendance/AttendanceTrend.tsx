@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import type { TrendDay } from '@school-hr/core/contract/register';
-import { formatDayMonth, plural } from '@school-hr/core/rules/format';
+import { formatDayMonth, plural, wholePercent } from '@school-hr/core/rules/format';
 import { go } from '../../navigation/go';
 import { useTrend } from '../../services/register';
 import ColumnPlot, { type PlotColumn } from '../charts/ColumnPlot';
@@ -16,7 +16,7 @@ const MOST_CAPTIONS = 4;
 function turnoutOf(days: readonly TrendDay[]): number {
   const present = days.reduce((sum, day) => sum + day.present, 0);
   const missing = days.reduce((sum, day) => sum + day.absent + day.outside, 0);
-  return Math.round((100 * present) / (present + missing));
+  return wholePercent(present, present + missing);
 }
 
 function Plot({ days }: { days: TrendDay[] }): ReactElement {
@@ -29,6 +29,7 @@ function Plot({ days }: { days: TrendDay[] }): ReactElement {
       caption: index % every === Math.floor(every / 2) ? formatDayMonth(day.date) : undefined,
     };
   });
+  const poorDays = columns.filter(({ tone }) => tone === 'amber').length;
   const lowest = days.reduce((a, b) => (turnoutOf([b]) < turnoutOf([a]) ? b : a));
   const summary = `${turnoutOf(days)}% present over ${plural(days.length, 'working day')}. Lowest: ${turnoutOf([lowest])}% on ${formatDayMonth(lowest.date)}.`;
   return (
@@ -39,6 +40,11 @@ function Plot({ days }: { days: TrendDay[] }): ReactElement {
         top={100}
         label="The share of staff present on each working day"
       />
+      {poorDays > 0 && (
+        <Text kind="caption" tone="amber">
+          {`${plural(poorDays, 'day')} under ${POOR_TURNOUT_PERCENT}%`}
+        </Text>
+      )}
     </>
   );
 }

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import type { Dashboard } from '@school-hr/core/contract/dashboard';
-import { formatCount, formatDay, plural } from '@school-hr/core/rules/format';
+import { formatCount, formatDay, plural, wholePercent } from '@school-hr/core/rules/format';
 import { go } from '../../navigation/go';
 import Ring from '../charts/Ring';
 import Callout from '../common/Callout';
@@ -30,7 +30,7 @@ function Turnout({ present, late, outside, absent }: Dashboard): ReactElement | 
           { value: late, tone: 'amber' },
         ]}
         whole={expected}
-        figure={`${Math.floor((100 * present) / expected)}%`}
+        figure={`${wholePercent(present, expected)}%`}
         label={headline}
       />
       <Stack gap="xs" grow>

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import type { Tally } from '@school-hr/core/contract/students';
-import { plural } from '@school-hr/core/rules/format';
+import { plural, wholePercent } from '@school-hr/core/rules/format';
 import Ring from '../charts/Ring';
 import Card from '../common/Card';
 import Row from '../common/Row';
@@ -31,7 +31,7 @@ export default function TallyCard({
             { value: marked - present, tone: 'red' },
           ]}
           whole={marked}
-          figure={percent === null ? '–' : `${Math.round(percent)}%`}
+          figure={percent === null ? '–' : `${wholePercent(present, marked)}%`}
           label={summary}
         />
         <Stack gap="xs" grow>
