@@ -52,6 +52,7 @@ test('one 401 is mended by a refresh, and a second returns to sign-in', async ({
   await openTab(page, 'People');
   await seen(page, name).click();
   await expect(button(page, 'Send code')).toBeVisible();
+  await expect(seen(page, 'Your sign-in has ended')).toBeVisible();
 });
 
 test('a 403 shows Access denied', async ({ school, server, signIn }) => {
@@ -102,6 +103,7 @@ test('a list outlives the connection, without its salaries, until sign-out', asy
     .getByRole('button', { name: 'Sign out' })
     .click();
   await expect(button(page, 'Send code')).toBeVisible();
+  await expect(seen(page, 'Your sign-in has ended')).toBeHidden();
   await expect.poll(stored).not.toContain(name);
 });
 

@@ -11,7 +11,7 @@ import TextField from '../../components/form/TextField';
 import { useSavingForm } from '../../components/form/useSavingForm';
 import { OWN_SERVER } from '../../platform/device';
 import { enterDemo, requestCode } from '../../services/account';
-import { store } from '../../store';
+import { store, useStored } from '../../store';
 import { preferred } from '../../store/slices/preferences';
 import type { Challenge } from './CodeScreen';
 import PasskeyButton from './PasskeyButton';
@@ -23,6 +23,8 @@ interface Props {
 }
 
 export default function EmailScreen({ options, onSent }: Props): ReactElement {
+  // Signing out forgets the device's owner, and an expired sign-in does not.
+  const hasExpired = useStored(state => state.account.ownerId !== null);
   const form = useSavingForm({
     schema: accountRoutes.start.input,
     defaults: { email: '' },
@@ -34,6 +36,12 @@ export default function EmailScreen({ options, onSent }: Props): ReactElement {
         <Callout
           title="Nothing is set up yet"
           text="Open the one-time link that the server printed when it started."
+        />
+      )}
+      {hasExpired && (
+        <Callout
+          title="Your sign-in has ended"
+          text="Sign in again to carry on. Anything unsent has been kept."
         />
       )}
       <TextField
