@@ -33,7 +33,7 @@ export default function MonthSummary({ month, days, totals, onOpen }: Props): Re
       <Card tone="blue">
         <Row gap="xs">
           <Figure label="Present" tone="emerald" value={totals.present} />
-          <Figure label="Late" tone="amber" value={totals.late} />
+          <Figure label="Of them late" tone="amber" value={totals.late} />
           <Figure label="Absent" tone="red" value={totals.absent} />
           <Figure label="On leave" tone="blue" value={totals.onLeave} />
         </Row>

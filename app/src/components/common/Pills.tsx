@@ -64,7 +64,11 @@ export default function Pills<const Value>({
             ref={isChosen ? chosen : undefined}
             role="radio"
             aria-checked={isChosen}
-            style={[styles.target, layout === 'equal' && styles.equal]}
+            style={[
+              styles.target,
+              layout === 'wrap' && styles.fitted,
+              layout === 'equal' && styles.equal,
+            ]}
             onPress={() => onChange(option.value)}
           >
             <View
@@ -105,6 +109,7 @@ const useStyles = themed(palette => ({
   group: { flexDirection: 'row', columnGap: SPACE.sm },
   wrap: { flexWrap: 'wrap', maxWidth: '100%' },
   target: { borderRadius: RADIUS.round },
+  fitted: { maxWidth: '100%' },
   equal: { flex: 1 },
   pill: {
     flexDirection: 'row',

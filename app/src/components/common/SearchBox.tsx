@@ -1,9 +1,11 @@
 import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
+import { View } from 'react-native';
 import { RADIUS, SPACE, themed } from '../../theme';
 import { useSettled } from '../../utils/useSettled';
 import BareInput from '../form/BareInput';
 import Icon from './Icon';
-import Row from './Row';
+
+const ICON_SIZE = 18;
 
 interface Props {
   label: string;
@@ -23,8 +25,10 @@ export default function SearchBox({ label, initial = '', onSearch }: Props): Rea
     }
   }, [query]);
   return (
-    <Row gap="none" style={styles.box}>
-      <Icon name="search" tone="quiet" size={18} />
+    <View style={styles.box}>
+      <View style={styles.icon}>
+        <Icon name="search" tone="quiet" size={ICON_SIZE} />
+      </View>
       <BareInput
         role="searchbox"
         aria-label={label}
@@ -36,11 +40,13 @@ export default function SearchBox({ label, initial = '', onSearch }: Props): Rea
         value={typed ?? initial}
         onChangeText={setTyped}
       />
-    </Row>
+    </View>
   );
 }
 
 const useStyles = themed(palette => ({
-  box: { paddingLeft: SPACE.md, borderRadius: RADIUS.field, backgroundColor: palette.field },
-  input: { flex: 1 },
+  box: { justifyContent: 'center', borderRadius: RADIUS.field, backgroundColor: palette.field },
+  // The input fills the box, so that its focus ring and its target take in the icon.
+  icon: { position: 'absolute', left: SPACE.md, pointerEvents: 'none' },
+  input: { paddingLeft: ICON_SIZE + 2 * SPACE.md },
 }));

@@ -81,15 +81,18 @@ export default function BoardScreen({ q, branchId, standing }: Params): ReactEle
         empty={{
           icon: 'today-outline',
           title: 'Nobody here',
-          hint: 'Choose another filter to see the rest of the staff.',
+          hint:
+            q || branchId || standing
+              ? 'Try another name, or other filters.'
+              : 'Staff appear here once they are added in People.',
         }}
         table={{ columns: COLUMNS, onPress: row => setOpenId(row.id) }}
         renderRow={row => (
           <ListRow
             title={row.name}
             details={[
-              row.designation,
               [row.checkInTime, row.checkOutTime].filter(Boolean).join(' – '),
+              row.designation,
             ]}
             leading={<Avatar name={row.name} />}
             trailing={badgeOf(row)}
