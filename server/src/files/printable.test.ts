@@ -39,6 +39,8 @@ test.each([
   ['Nguyễn', ['latin', 'vietnamese', 'latin']],
   ['கவிதா R', ['tamil-tamil', 'latin']],
   ['क्\u200dष', ['devanagari-devanagari']],
+  ['শ্রেয়া', ['bengali-bengali']],
+  ['లక్ష్మి ಲಕ್ಷ್ಮಿ', ['telugu-telugu', 'latin', 'kannada-kannada']],
 ])('%s is set in %j', (text, subsets) => {
   expect(runsOf(text, 'regular').map(run => basename(run.font))).toEqual(
     subsets.map(subset => `noto-sans-${subset}-400-normal.woff`),
@@ -61,9 +63,13 @@ test('a word longer than the page wraps and flows on', async () => {
 
 test('any text can be drawn, however its letters and marks are mixed', async () => {
   const between = (min, max) => fc.integer({ min, max }).map(code => String.fromCodePoint(code));
-  const texts = [between(0x900, 0x97f), between(0xb82, 0xbd7), between(1, 0x36f), 'grapheme'].map(
-    unit => fc.string({ unit, minLength: 60, maxLength: 120 }),
-  );
+  const texts = [
+    between(0x900, 0x97f),
+    between(0xb82, 0xbd7),
+    between(0x980, 0xe5b),
+    between(1, 0x36f),
+    'grapheme',
+  ].map(unit => fc.string({ unit, minLength: 60, maxLength: 120 }));
   await fc.assert(
     fc.asyncProperty(fc.tuple(...texts), async words => {
       expect(await pagesOf({ ...documentOf(words.join(' ')), blocks: [] })).toBeGreaterThan(0);

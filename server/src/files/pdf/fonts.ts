@@ -16,12 +16,24 @@ function face(family: string, subset: string): Face {
   return { covers: new RegExp(`[${escaped}]`, 'u'), regular: file(400), bold: file(700) };
 }
 
+const SCRIPTS_WITH_OWN_FAMILY = [
+  'devanagari',
+  'bengali',
+  'gurmukhi',
+  'gujarati',
+  'oriya',
+  'tamil',
+  'telugu',
+  'kannada',
+  'malayalam',
+  'sinhala',
+  'thai',
+];
 const LATIN = face('noto-sans', 'latin');
 const FACES = [
   LATIN,
   ...['latin-ext', 'vietnamese', 'cyrillic', 'greek'].map(subset => face('noto-sans', subset)),
-  face('noto-sans-devanagari', 'devanagari'),
-  face('noto-sans-tamil', 'tamil'),
+  ...SCRIPTS_WITH_OWN_FAMILY.map(script => face(`noto-sans-${script}`, script)),
 ];
 
 // These shape their neighbours, so they must be set in the same font.
