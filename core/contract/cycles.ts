@@ -78,7 +78,7 @@ export type Stage = (typeof STAGES)[number];
 export const STAGE_NAMES: Record<Stage, string> = {
   missing: 'Not scored',
   scored: 'Scored',
-  released: 'Released',
+  released: 'Not acknowledged',
   acknowledged: 'Acknowledged',
 };
 
