@@ -58,6 +58,16 @@ test('an absence that will cost pay leads to its correction', async ({ school, s
   await expect(page.getByRole('dialog').getByRole('button', { name: /correction/i })).toBeVisible();
 });
 
+test('before payday, last month’s unpaid days come first', async ({ school, signIn }) => {
+  const teacher = await school.hire();
+  await payrollOf(school).takeUnpaidLeave(teacher, '2027-02-09', '2027-02-10');
+  school.setClock('2027-03-01');
+  const page = await signIn(teacher);
+  await openTab(page, 'Payslips');
+  await expect(seen(page, 'February 2027 so far')).toBeVisible();
+  await expect(seen(page, '2 unpaid days')).toBeVisible();
+});
+
 test('a bursar downloads the register, mends missing bank details and takes the bank file', async ({
   school,
   signIn,

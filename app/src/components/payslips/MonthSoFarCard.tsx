@@ -26,7 +26,9 @@ export default function MonthSoFarCard({ months, employeeId }: Props): ReactElem
   const [showsAll, setShowsAll] = useState(false);
   const [chosen, setChosen] = useState<string>();
   const thisMonth = monthOf(useProfile().today);
-  const soFar = months.find(({ month }) => month === chosen) ?? months.at(-1);
+  // On the 1st, last month's unpaid days are the ones about to cost pay.
+  const mostUrgent = months.find(({ lopDays }) => lopDays > 0) ?? months.at(-1);
+  const soFar = months.find(({ month }) => month === chosen) ?? mostUrgent;
   if (!soFar) {
     return null;
   }
