@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import type { PayrollRun } from '@school-hr/core/contract/payroll';
 import { payrollRoutes } from '@school-hr/core/contract/payrollRuns';
-import { addMonths, earlier, monthOf } from '@school-hr/core/rules/dates';
+import { monthOf, type IsoMonth } from '@school-hr/core/rules/dates';
 import { go } from '../../navigation/go';
 import { generateDraft } from '../../services/payroll';
 import { useProfile, useReach } from '../../store/profile';
@@ -12,17 +12,19 @@ import MonthField from '../form/MonthField';
 import SaveFailure from '../form/SaveFailure';
 import { useSavingForm } from '../form/useSavingForm';
 
-/** `runs` are newest first. */
-export default function GenerateCard({ runs }: { runs: readonly PayrollRun[] }): ReactElement {
+interface Props {
+  /** Newest first. */
+  runs: readonly PayrollRun[];
+  due: IsoMonth;
+}
+
+export default function GenerateCard({ runs, due }: Props): ReactElement {
   const [latest] = runs;
   const thisMonth = monthOf(useProfile().today);
   const picksBranch = useReach('payroll.manage') === 'institution';
   const form = useSavingForm({
     schema: payrollRoutes.generate.input,
-    defaults: {
-      month: latest ? earlier(addMonths(latest.month, 1), thisMonth) : thisMonth,
-      branchId: picksBranch ? null : undefined,
-    },
+    defaults: { month: due, branchId: picksBranch ? null : undefined },
     save: values => generateDraft(values).then(({ id }) => go('PayrollRun', { id })),
   });
   const { month, branchId } = form.watch();

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import type { PayrollRun } from '@school-hr/core/contract/payroll';
-import { monthOf } from '@school-hr/core/rules/dates';
 import { formatCount, formatMonth, plural } from '@school-hr/core/rules/format';
+import { monthDue } from '@school-hr/core/rules/payroll/monthDue';
 import Badge from '../../components/common/Badge';
 import Button from '../../components/common/Button';
 import Columns from '../../components/common/Columns';
@@ -18,6 +18,8 @@ import { RUN_LOOKS, scopeOf } from '../../components/payroll/runLooks';
 import TotalFacts from '../../components/payslips/TotalFacts';
 import { go } from '../../navigation/go';
 import { useRuns } from '../../services/payroll';
+import { skipToken } from '../../services/queries';
+import { useTrend } from '../../services/register';
 import { useProfile } from '../../store/profile';
 import { useIsWide } from '../../theme';
 
@@ -49,9 +51,11 @@ function RunRow({ run }: { run: PayrollRun }): ReactElement {
 
 export default function PayrollScreen(): ReactElement {
   const isWide = useIsWide();
-  const thisMonth = monthOf(useProfile().today);
+  const { today } = useProfile();
   const runs = useRuns({});
   const [latest] = runs.data ?? [];
+  const trend = useTrend(runs.data && !latest ? {} : skipToken);
+  const due = monthDue(today, latest?.month, trend.data?.days.map(({ date }) => date) ?? []);
   const unpublished = runs.data?.filter(run => run.state !== 'published') ?? [];
   const current =
     unpublished.filter(run => run.state === 'draft').at(-1) ?? unpublished[0] ?? latest;
@@ -67,7 +71,7 @@ export default function PayrollScreen(): ReactElement {
             )}
           </RunCard>
         )}
-        <GenerateCard key={`${thisMonth} ${latest?.month}`} runs={runs.data} />
+        <GenerateCard key={due} runs={runs.data} due={due} />
       </Columns>
       <ListHeading title="Runs">
         <Button
