@@ -34,11 +34,19 @@ export function formsAbout(cycle: CycleRow): Sql {
 /** The forms that make up a total. */
 export const COUNTS = sql`(v.submitted and not v.is_self)`;
 
-export const STAGE = sql`case
-  when r.acknowledged_on is not null then 'acknowledged'
-  when r.released_on is not null then 'released'
-  when f.points is not null then 'scored'
-  else 'missing' end`;
+/** With `is true` the subquery is hashed once and never joined, however stale the statistics are. */
+export const isIn = (employeeIds: Sql): Sql => sql`((e.id in (${employeeIds})) is true)`;
+
+/** It asks nothing of `r` or `f`, so a list filtered by stage looks those up only for its matches. */
+export function stageIn(cycle: CycleRow): Sql {
+  const released = sql`select employee_id from evaluation_results where cycle_id = ${cycle.id}`;
+  const scored = sql`select employee_id from evaluations v where cycle_id = ${cycle.id} and ${COUNTS}`;
+  return sql`case
+    when ${isIn(sql`${released} and acknowledged_on is not null`)} then 'acknowledged'
+    when ${isIn(released)} then 'released'
+    when ${isIn(scored)} then 'scored'
+    else 'missing' end`;
+}
 
 /**
  * The people whom an admin follows in a cycle, with their forms summed up as `f`. Every list,

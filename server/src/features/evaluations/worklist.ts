@@ -13,7 +13,7 @@ import { sql, when, type Sql } from '../../db/sql';
 import { EMPLOYEES } from '../people';
 import { findOpenCycles, readCycle, requireCycle, type CycleRow } from './cycles';
 import { findResults } from './history';
-import { formsAbout, takesPart } from './roster';
+import { formsAbout, isIn, takesPart } from './roster';
 import { isManager, loadViewer, type Viewer } from './viewer';
 
 /** Conditions on `employees e` and `users u`. */
@@ -29,8 +29,6 @@ function worklist(work: ScopedWork, viewer: Viewer, cycle: CycleRow): Worklist {
   const mine = sql`evaluator_id = ${userId}`;
   const subjectsOf = (forms: Sql): Sql =>
     sql`select employee_id from evaluations where cycle_id = ${cycle.id} and ${forms}`;
-  // With `is true` the subquery is hashed once and never joined, however stale the statistics are.
-  const isIn = (ids: Sql): Sql => sql`((e.id in (${ids})) is true)`;
   const hasMine = (state: Sql): Sql => sql`case when ${viewer.judged}
     then ${isIn(subjectsOf(sql`${mine} and ${state}`))}
     else ${isIn(subjectsOf(sql`${mine} and ${state} and (is_named or is_self)`))} end`;
