@@ -16,7 +16,7 @@ module.exports = {
   extends: ['@react-native'],
   env: { es2022: true, node: true },
   parserOptions: { ecmaVersion: 2022, requireConfigFile: false },
-  ignorePatterns: ['dist', 'app/android', 'app/ios', '!.eslintrc.cjs'],
+  ignorePatterns: ['dist', 'app/build', 'app/android', 'app/ios', '!.eslintrc.cjs'],
   overrides: [
     {
       files: ['*.ts', '*.mts', '*.tsx'],
