@@ -36,9 +36,8 @@ export function monthOf(date: IsoDate): IsoMonth {
 }
 
 export function addMonths(month: IsoMonth, months: number): IsoMonth {
-  const first = new Date(firstDayOf(month));
-  first.setUTCMonth(first.getUTCMonth() + months);
-  return monthOf(first.toISOString());
+  const count = Number(month.slice(0, 4)) * 12 + Number(month.slice(5, 7)) - 1 + months;
+  return `${Math.floor(count / 12)}-${String((count % 12) + 1).padStart(2, '0')}`;
 }
 
 export function firstDayOf(month: IsoMonth): IsoDate {
