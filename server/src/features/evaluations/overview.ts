@@ -5,7 +5,7 @@ import type { ScopedWork } from '../../access/scope';
 import { join, raw, sql, type Sql } from '../../db/sql';
 import { EMPLOYEES } from '../people';
 import { requireCycle, type CycleRow } from './cycles';
-import { COUNTS, mayKnowOf, overseen, stageIn } from './roster';
+import { COUNTS, mayKnowOf, overseen, STAGE } from './roster';
 
 const MOST_AVERAGES = 200;
 const AVERAGE = sql`round(avg(points) / 100, 2)`;
@@ -28,7 +28,7 @@ async function sumUpPeople(
 ): Promise<ByPerson> {
   const { from, where } = await overseen(work, cycle, branchId);
   return work.db.one(sql`
-    with people as (select e.department, ${stageIn(cycle)} as stage, f.* from ${from} where ${where}),
+    with people as (select e.department, ${STAGE} as stage, f.* from ${from} where ${where}),
       scored as not materialized (select * from people where points is not null)
     select coalesce(sum(drafts), 0) as drafts, coalesce(sum(self_reviews), 0) as self_reviews,
       ${AVERAGE} as average,

@@ -6,11 +6,11 @@ import type { Subject } from '../../access/admins';
 import type { ScopedWork } from '../../access/scope';
 import { fetchPage, mapPage } from '../../db/paging';
 import { andMatches } from '../../db/search';
-import { sql, when, type Sql } from '../../db/sql';
+import { sql, type Sql } from '../../db/sql';
 import { csvFile } from '../../files/tables';
 import { requireCycle, type CycleRow } from './cycles';
 import type { Form } from './forms';
-import { formsAbout, overseen, stageIn, takesPart } from './roster';
+import { formsAbout, isAtStage, overseen, STAGE, takesPart } from './roster';
 import { loadViewer } from './viewer';
 
 interface ParticipantRow extends Omit<Participant, 'total' | 'hasReplied' | 'forms' | 'may'> {
@@ -23,7 +23,7 @@ interface ParticipantRow extends Omit<Participant, 'total' | 'hasReplied' | 'for
 }
 
 function columns(cycle: CycleRow): Sql {
-  return sql`e.id, u.name, e.designation, e.department, ${stageIn(cycle)} as stage, f.points, r.reply,
+  return sql`e.id, u.name, e.designation, e.department, ${STAGE} as stage, f.points, r.reply,
     (select coalesce(json_agg(json_build_object(
         'id', v.id, 'evaluatorId', v.evaluator_id, 'evaluatorName', v.evaluator_name,
         'isSelf', v.is_self, 'submitted', v.submitted, 'scores', v.scores, 'points', v.points
@@ -37,16 +37,14 @@ export async function listParticipants(
   const cycle = await requireCycle(work, input.id);
   const viewer = await loadViewer(work);
   const { from, where } = await overseen(work, cycle, input.branchId);
-  // The planner expects a plain `=` to match almost nobody, and would sort everyone who does.
-  const isAtStage = sql`array_position(array[${input.stage}::text], ${stageIn(cycle)}) is not null`;
+  const atStage = input.stage ? isAtStage(cycle, input.stage) : sql`true`;
   const page = await fetchPage<ParticipantRow & Subject & { isOpen: boolean }>(
     work.db,
     {
       select: sql`${columns(cycle)}, e.user_id, u.role, u.branch_id,
         r.released_on is null and ${takesPart(work, cycle)} as is_open`,
       from,
-      where: sql`${where} ${when(input.stage, sql`and ${isAtStage}`)}
-        ${andMatches('e.search_text', input.q)}`,
+      where: sql`${where} and ${atStage} ${andMatches('e.search_text', input.q)}`,
       orderBy: ['lower(u.name)', 'u.id'],
     },
     input,

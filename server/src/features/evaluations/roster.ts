@@ -37,15 +37,27 @@ export const COUNTS = sql`(v.submitted and not v.is_self)`;
 /** With `is true` the subquery is hashed once and never joined, however stale the statistics are. */
 export const isIn = (employeeIds: Sql): Sql => sql`((e.id in (${employeeIds})) is true)`;
 
-/** It asks nothing of `r` or `f`, so a list filtered by stage looks those up only for its matches. */
-export function stageIn(cycle: CycleRow): Sql {
+function stageBy(acknowledged: Sql, released: Sql, scored: Sql): Sql {
+  return sql`case when ${acknowledged} then 'acknowledged' when ${released} then 'released'
+    when ${scored} then 'scored' else 'missing' end`;
+}
+
+export const STAGE = stageBy(
+  sql`r.acknowledged_on is not null`,
+  sql`r.released_on is not null`,
+  sql`f.points is not null`,
+);
+
+/** A condition on `e` alone, so that `r` and `f` are looked up only for those who match. */
+export function isAtStage(cycle: CycleRow, wanted: string): Sql {
   const released = sql`select employee_id from evaluation_results where cycle_id = ${cycle.id}`;
-  const scored = sql`select employee_id from evaluations v where cycle_id = ${cycle.id} and ${COUNTS}`;
-  return sql`case
-    when ${isIn(sql`${released} and acknowledged_on is not null`)} then 'acknowledged'
-    when ${isIn(released)} then 'released'
-    when ${isIn(scored)} then 'scored'
-    else 'missing' end`;
+  const stage = stageBy(
+    isIn(sql`${released} and acknowledged_on is not null`),
+    isIn(released),
+    isIn(sql`select employee_id from evaluations v where cycle_id = ${cycle.id} and ${COUNTS}`),
+  );
+  // The planner expects a plain `=` to match almost nobody, and would sort everyone who does.
+  return sql`array_position(array[${wanted}::text], ${stage}) is not null`;
 }
 
 /**
