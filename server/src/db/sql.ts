@@ -19,6 +19,11 @@ export function when(condition: unknown, fragment: Sql): Sql {
   return condition ? fragment : empty;
 }
 
+/** Equal to one of the values. A statement about a single one is planned once, not on each call. */
+export function anyOf(values: readonly string[]): Sql {
+  return values.length === 1 ? sql`${values[0]}` : sql`any(${values})`;
+}
+
 /** Holds `key` against other transactions until this one ends. */
 export async function lock(db: Queryable, key: string): Promise<void> {
   await db.run(sql`select pg_advisory_xact_lock(hashtextextended(${key}, 0))`);
