@@ -5,7 +5,7 @@ import type { ScopedWork } from '../../access/scope';
 import { join, raw, sql, type Sql } from '../../db/sql';
 import { EMPLOYEES } from '../people';
 import { requireCycle, type CycleRow } from './cycles';
-import { COUNTS, mayKnowOf, overseen, STAGE } from './roster';
+import { COUNTS, isIn, isOverseen, mayKnowOf, STAGE, SUMS } from './roster';
 
 const MOST_AVERAGES = 200;
 const AVERAGE = sql`round(avg(points) / 100, 2)`;
@@ -26,9 +26,17 @@ async function sumUpPeople(
   cycle: CycleRow,
   branchId?: string | null,
 ): Promise<ByPerson> {
-  const { from, where } = await overseen(work, cycle, branchId);
+  // Unfiltered full joins are never run as loops, however small the planner takes a new cycle to be.
+  const everyone = sql`
+    select e.department, ${STAGE} as stage, f.*, ${await isOverseen(work, cycle, branchId)} as is_overseen
+    from ${EMPLOYEES} and u.institution_id = ${work.institution.id}
+      full join (
+        select employee_id, ${SUMS} from evaluations v where cycle_id = ${cycle.id} group by employee_id
+      ) as f on f.employee_id = e.id
+      full join (select * from evaluation_results where cycle_id = ${cycle.id}) as r on r.employee_id = e.id`;
   return work.db.one(sql`
-    with people as (select e.department, ${STAGE} as stage, f.* from ${from} where ${where}),
+    with everyone as materialized (${everyone}),
+      people as not materialized (select * from everyone where is_overseen),
       scored as not materialized (select * from people where points is not null)
     select coalesce(sum(drafts), 0) as drafts, coalesce(sum(self_reviews), 0) as self_reviews,
       ${AVERAGE} as average,
@@ -45,11 +53,11 @@ async function sumUpForms(
   branchId?: string | null,
 ): Promise<Pick<Overview, 'byEvaluator'> & { count: number; means: number[] }> {
   const means = cycle.criteria.map((_, index) => raw(`round(avg(scores[${index + 1}]), 2)`));
+  const known = sql`select e.id from ${EMPLOYEES} where ${await mayKnowOf(work, cycle, branchId)}`;
   return work.db.one(sql`
     with forms as (
-      select v.evaluator_id, v.evaluator_name, v.scores, v.points
-      from ${EMPLOYEES} join evaluations v on v.employee_id = e.id
-      where v.cycle_id = ${cycle.id} and ${COUNTS} and ${await mayKnowOf(work, cycle, branchId)})
+      select v.evaluator_id, v.evaluator_name, v.scores, v.points from evaluations v
+      where v.cycle_id = ${cycle.id} and ${COUNTS} and ${isIn(known, sql`v.employee_id`)})
     select count(*), json_build_array(${join(means)}) as means,
       ${averages(sql`select max(evaluator_name) as name, count(*), ${AVERAGE} as average from forms group by evaluator_id`)} as by_evaluator
     from forms`);

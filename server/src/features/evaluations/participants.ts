@@ -10,7 +10,7 @@ import { sql, type Sql } from '../../db/sql';
 import { csvFile } from '../../files/tables';
 import { requireCycle, type CycleRow } from './cycles';
 import type { Form } from './forms';
-import { formsAbout, isAtStage, overseen, STAGE, takesPart } from './roster';
+import { formsAbout, isAtStage, isOverseen, roster, STAGE, SUMS, takesPart } from './roster';
 import { loadViewer } from './viewer';
 
 interface ParticipantRow extends Omit<Participant, 'total' | 'hasReplied' | 'forms' | 'may'> {
@@ -20,6 +20,10 @@ interface ParticipantRow extends Omit<Participant, 'total' | 'hasReplied' | 'for
     Form,
     'id' | 'evaluatorId' | 'evaluatorName' | 'isSelf' | 'submitted' | 'scores' | 'points'
   >[];
+}
+
+function withSums(cycle: CycleRow): Sql {
+  return sql`${roster(cycle)} cross join lateral (select ${SUMS} from ${formsAbout(cycle)}) as f`;
 }
 
 function columns(cycle: CycleRow): Sql {
@@ -36,14 +40,14 @@ export async function listParticipants(
 ): Promise<Page<Participant>> {
   const cycle = await requireCycle(work, input.id);
   const viewer = await loadViewer(work);
-  const { from, where } = await overseen(work, cycle, input.branchId);
+  const where = await isOverseen(work, cycle, input.branchId);
   const atStage = input.stage ? isAtStage(cycle, input.stage) : sql`true`;
   const page = await fetchPage<ParticipantRow & Subject & { isOpen: boolean }>(
     work.db,
     {
       select: sql`${columns(cycle)}, e.user_id, u.role, u.branch_id,
         r.released_on is null and ${takesPart(work, cycle)} as is_open`,
-      from,
+      from: withSums(cycle),
       where: sql`${where} and ${atStage} ${andMatches('e.search_text', input.q)}`,
       orderBy: ['lower(u.name)', 'u.id'],
     },
@@ -70,12 +74,12 @@ export async function exportResults(
   { id, branchId }: InputOf<typeof cycleRoutes.export>,
 ): Promise<Download> {
   const cycle = await requireCycle(work, id);
-  const { from, where } = await overseen(work, cycle, branchId);
+  const where = await isOverseen(work, cycle, branchId);
   const people = await work.db.all<
     ParticipantRow & { code: string; branch: string; acknowledgedOn: string | null }
   >(sql`
     select ${columns(cycle)}, e.code, b.name as branch, r.acknowledged_on
-    from ${from} join branches b on b.id = u.branch_id
+    from ${withSums(cycle)} join branches b on b.id = u.branch_id
     where ${where} order by lower(u.name), u.id`);
   return csvFile({
     name: `evaluations-${cycle.periodEnd}`,

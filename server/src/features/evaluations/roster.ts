@@ -35,7 +35,9 @@ export function formsAbout(cycle: CycleRow): Sql {
 export const COUNTS = sql`(v.submitted and not v.is_self)`;
 
 /** With `is true` the subquery is hashed once and never joined, however stale the statistics are. */
-export const isIn = (employeeIds: Sql): Sql => sql`((e.id in (${employeeIds})) is true)`;
+export function isIn(employeeIds: Sql, id: Sql = sql`e.id`): Sql {
+  return sql`((${id} in (${employeeIds})) is true)`;
+}
 
 function stageBy(acknowledged: Sql, released: Sql, scored: Sql): Sql {
   return sql`case when ${acknowledged} then 'acknowledged' when ${released} then 'released'
@@ -60,24 +62,22 @@ export function isAtStage(cycle: CycleRow, wanted: string): Sql {
   return sql`array_position(array[${wanted}::text], ${stage}) is not null`;
 }
 
+/** Columns that sum up one person's forms `v`. */
+export const SUMS = sql`round(avg(v.points) filter (where ${COUNTS}))::int as points,
+  count(*) filter (where not v.submitted and not v.is_self) as drafts,
+  count(*) filter (where v.submitted and v.is_self) as self_reviews`;
+
 /**
- * The people whom an admin follows in a cycle, with their forms summed up as `f`. Every list,
- * average and export starts here, so all of them leave out the user's own unreleased result.
+ * A condition on people whose forms are summed up as `f`: an admin follows them in the cycle. Every
+ * list, average and export uses it, so all of them leave out the user's own unreleased result.
  */
-export async function overseen(
+export async function isOverseen(
   work: ScopedWork,
   cycle: CycleRow,
   branchId?: string | null,
-): Promise<{ from: Sql; where: Sql }> {
-  return {
-    from: sql`${roster(cycle)} cross join lateral (
-      select round(avg(v.points) filter (where ${COUNTS}))::int as points,
-        count(*) filter (where not v.submitted and not v.is_self) as drafts,
-        count(*) filter (where v.submitted and v.is_self) as self_reviews
-      from ${formsAbout(cycle)}) as f`,
-    where: sql`${await mayKnowOf(work, cycle, branchId)}
-      and (${takesPart(work, cycle)} or f.points is not null or f.drafts > 0)`,
-  };
+): Promise<Sql> {
+  return sql`${await mayKnowOf(work, cycle, branchId)}
+    and (${takesPart(work, cycle)} or f.points is not null or f.drafts > 0)`;
 }
 
 /** A condition on `users u`: within reach, and not the user's own unreleased result. */
