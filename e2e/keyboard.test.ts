@@ -32,7 +32,9 @@ test('a holiday is added with the keyboard alone', async ({ enter }) => {
   await tabTo(page, name);
   await page.keyboard.type('Founders Day');
   await page.keyboard.press('Escape');
-  await expect(seen(page, 'Discard changes?')).toBeVisible();
+  // A dialog is painted a moment before it takes the keyboard.
+  const question = page.getByRole('dialog', { name: 'Discard changes?' });
+  await expect(question.getByRole('button', { name: 'Close' })).toBeFocused();
   await page.keyboard.press('Escape');
   await expect(name).toBeFocused();
 
