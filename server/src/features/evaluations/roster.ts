@@ -1,3 +1,4 @@
+import type { Stage } from '@school-hr/core/contract/cycles';
 import { usersInView, type ScopedWork } from '../../access/scope';
 import { sql, when, type Sql } from '../../db/sql';
 import type { Work } from '../../work/work';
@@ -51,7 +52,7 @@ export const STAGE = stageBy(
 );
 
 /** A condition on `e` alone, so that `r` and `f` are looked up only for those who match. */
-export function isAtStage(cycle: CycleRow, wanted: string): Sql {
+export function isAtStage(cycle: CycleRow, wanted: Stage): Sql {
   const released = sql`select employee_id from evaluation_results where cycle_id = ${cycle.id}`;
   const stage = stageBy(
     isIn(sql`${released} and acknowledged_on is not null`),

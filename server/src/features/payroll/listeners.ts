@@ -1,5 +1,5 @@
 import { BEGINNING, FOREVER, monthOf, type IsoDate } from '@school-hr/core/rules/dates';
-import { anyOf, sql, when, type Sql } from '../../db/sql';
+import { anyOf, empty, sql, when, type Sql } from '../../db/sql';
 import { conflict } from '../../errors';
 import type { Listener } from '../../work/events';
 import type { Work } from '../../work/work';
@@ -34,7 +34,7 @@ async function noteChange(
 ): Promise<void> {
   await awaitFinalize(work);
   const touched = sql`e.institution_id = ${work.institution.id}
-    ${when(employeeIds, sql`and e.id = ${anyOf(employeeIds ?? [])}`)}
+    ${employeeIds ? sql`and e.id = ${anyOf(employeeIds)}` : empty}
     ${when(branchId, sql`and exists (select from postings where employee_id = e.id and branch_id = ${branchId})`)}`;
   await work.db.run(sql`
     with runs as (
@@ -118,6 +118,7 @@ export const listeners: Listener[] = [
   paySetupChanged.listener((work, { firstMonth, lastMonth, ...whom }) =>
     noteChange(work, { ...whom, start: firstMonth, end: lastMonth ?? FOREVER }),
   ),
+  // A change before every month outdates all drafts, and reaches no finalized month.
   draftInputsChanged.listener((work, whom) =>
     noteChange(work, { ...whom, start: BEGINNING, end: BEGINNING }),
   ),
