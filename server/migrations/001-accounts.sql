@@ -1,4 +1,5 @@
 create extension if not exists btree_gist;
+create extension if not exists pg_trgm;
 
 create table secrets (
   name text primary key,

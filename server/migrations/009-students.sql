@@ -38,6 +38,7 @@ create table students (
 );
 create index students_by_name on students (institution_id, lower(name), id) where not archived;
 create index students_by_branch on students (branch_id, lower(name), id) where not archived;
+create index students_by_text on students using gin (search_text gin_trgm_ops) where not archived;
 
 -- The latest save of a class's attendance for a date.
 create table roll_calls (

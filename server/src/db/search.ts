@@ -11,8 +11,13 @@ export function searchText(...parts: (string | null)[]): string {
 
 /** An `and` clause: the column, filled by `searchText`, holds every word of the query. */
 export function andMatches(column: string, query: string = ''): Sql {
-  const patterns = searchText(query)
+  // An index can serve a plain `like` but not `like all`, so the most telling word stands alone.
+  const [longest, ...others] = searchText(query)
     .split(/\s+/)
+    .sort((a, b) => b.length - a.length)
     .map(word => `%${word.replace(/[\\%_]/g, '\\$&')}%`);
-  return when(query, sql`and ${raw(column)} like all (${patterns}::text[])`);
+  return when(
+    query,
+    sql`and ${raw(column)} like ${longest} and ${raw(column)} like all (${others}::text[])`,
+  );
 }
